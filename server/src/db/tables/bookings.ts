@@ -1,0 +1,78 @@
+import type { Booking, BookingStatus, PatientType, Policy } from '@buriti/contracts/api/bookings';
+import type { PaymentStatus, RefundStatus } from '@buriti/contracts/api/payments';
+
+export interface BookingRow {
+  id: string;
+  /** Null after the account is deleted. */
+  member_id: string | null;
+  patient_type: PatientType;
+  dependant_id: string | null;
+  patient_name: string | null;
+  offer_id: string;
+  provider_id: string;
+  slot_id: string | null;
+  starts_at: Date | null;
+  service_name: string;
+  status: BookingStatus;
+  failure_reason: Booking['failureReason'];
+  no_show: boolean;
+  private_price_cents: number;
+  price_cents: number;
+  insurance: boolean;
+  insurance_premium_cents: number;
+  surgery_type_code: string | null;
+  hold_expires_at: Date | null;
+  voucher_code: string | null;
+  /** The one payment that the booking keeps. */
+  payment_id: string | null;
+  created_at: Date;
+  confirmed_at: Date | null;
+  completed_at: Date | null;
+  cancelled_at: Date | null;
+  cancelled_by: Booking['cancelledBy'];
+  cancel_reason: string | null;
+}
+
+export interface PaymentRow {
+  id: string;
+  booking_id: string;
+  provider_ref: string | null;
+  /** What the server asked the gateway to charge. */
+  requested_amount_cents: number;
+  requested_instalments: number;
+  /** What the gateway confirmed; equal to the request until then. */
+  amount_cents: number;
+  instalments: number;
+  status: PaymentStatus;
+  decline_reason: string | null;
+  created_at: Date;
+  approved_at: Date | null;
+  updated_at: Date;
+}
+
+export interface RefundRow {
+  id: string;
+  payment_id: string;
+  amount_cents: number;
+  status: RefundStatus;
+  created_at: Date;
+  completed_at: Date | null;
+}
+
+export interface PolicyRow {
+  id: string;
+  booking_id: string;
+  coverage_cents: number;
+  surgery_type_code: string;
+  status: Policy['status'];
+  issued_at: Date;
+}
+
+declare module 'knex/types/tables' {
+  interface Tables {
+    bookings: BookingRow;
+    payments: PaymentRow;
+    refunds: RefundRow;
+    insurance_policies: PolicyRow;
+  }
+}

@@ -1,0 +1,18 @@
+import { deleteExpiredRecords } from '../services/auth/deleteExpiredRecords';
+import { SEND_NOTICE_JOB, sendNotice } from '../services/notices';
+import { accountJobs } from './accountJobs';
+import { agendaJobs } from './agendaJobs';
+import { bookingJobs } from './bookingJobs';
+import { importJobs } from './importJobs';
+import { handleJob, scheduleJob, type JobHandler } from './queue';
+import { referralJobs } from './referralJobs';
+
+export const jobHandlers: JobHandler[] = [
+  handleJob(SEND_NOTICE_JOB, sendNotice),
+  scheduleJob('delete_expired_records', '*/10 * * * *', deleteExpiredRecords),
+  ...accountJobs,
+  ...agendaJobs,
+  ...bookingJobs,
+  ...importJobs,
+  ...referralJobs,
+];

@@ -1,0 +1,3 @@
+import type { JobHandler } from './queue';
+
+export const referralJobs: JobHandler[] = [];
