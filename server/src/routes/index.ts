@@ -1,6 +1,7 @@
 import { activationRoutes } from './activation';
 import { healthRoutes } from './health';
 import { memberRoutes } from './member';
+import { createOpenApiRoute } from './openApi';
 import type { Route } from './route';
 import { offerRoutes } from './offers';
 import { bookingRoutes } from './bookings';
@@ -25,8 +26,8 @@ import { agendaRoutes } from './staff/agenda';
 import { financeRoutes } from './staff/finance';
 import { staffSessionRoutes } from './staff/session';
 
-/** Every route of the server. Express matches in order, so the most frequent calls come first. */
-export const routes: Route[] = [
+// Express matches in order, so the most frequent calls come first.
+const apiRoutes: Route[] = [
   ...offerRoutes,
   ...bookingRoutes,
   ...paymentRoutes,
@@ -53,3 +54,5 @@ export const routes: Route[] = [
   ...agendaRoutes,
   ...financeRoutes,
 ];
+
+export const routes: Route[] = [...apiRoutes, createOpenApiRoute(apiRoutes)];
