@@ -14,6 +14,13 @@ function isCrossOriginWrite(request: Request): boolean {
   return request.method !== 'GET' && (fetchSite === 'cross-site' || fetchSite === 'same-site');
 }
 
+/** EventSource reconnects on its own and cannot set a header, so its Accept value identifies it. */
+function isUserActivity(request: Request): boolean {
+  return (
+    request.get(BACKGROUND_REQUEST_HEADER) === undefined && request.get('Accept') !== 'text/event-stream'
+  );
+}
+
 /** Returns a factory of middleware that enforces `access` and sets `response.locals.actor`. */
 export function createAuthorizer(context: Context) {
   const memberActorLoader = createMemberActorLoader(context);
@@ -30,8 +37,7 @@ export function createAuthorizer(context: Context) {
 
   async function authorizeStaff(request: Request, { roles }: StaffAccess): Promise<StaffActor> {
     const token = readStaffCookie(request);
-    const isUserActivity = request.get(BACKGROUND_REQUEST_HEADER) === undefined;
-    const actor = token ? await findStaffActor(context, token, isUserActivity) : null;
+    const actor = token ? await findStaffActor(context, token, isUserActivity(request)) : null;
     if (!actor) throw new AppError('signed_out');
     if (!roles.includes(actor.role) || isCrossOriginWrite(request)) throw new AppError('forbidden');
     return actor;

@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 import type { Context } from '../context';
-import { defineJob, enqueueJob } from '../jobs/queue';
+import { enqueueMemberJob } from '../jobs/memberJobs';
+import { defineJob } from '../jobs/queue';
 import { renderNoticeMail, type NoticeKind } from '../templates/noticeMail';
 
 interface Notice {
@@ -12,7 +13,7 @@ export const SEND_NOTICE_JOB = defineJob<Notice>('send_notice');
 
 /** Queues an e-mail that is sent only if `trx` commits, and retried until the SMTP server accepts it. */
 export async function enqueueNotice(trx: Knex.Transaction, notice: Notice): Promise<void> {
-  await enqueueJob(trx, SEND_NOTICE_JOB, notice);
+  await enqueueMemberJob(trx, SEND_NOTICE_JOB, notice);
 }
 
 export async function sendNotice(context: Context, { memberId, kind }: Notice): Promise<void> {

@@ -25,7 +25,7 @@ const selectCandidate = defineStatement<{ cpf: string; workEmail: string }, Sign
    limit 1`,
 );
 
-async function requireCandidate(
+export async function requireCandidate(
   context: Context,
   { cpf, workEmail }: CredentialsInput,
 ): Promise<SignInCandidate> {
@@ -34,7 +34,7 @@ async function requireCandidate(
   return candidate;
 }
 
-function buildCodeTarget(credentials: CredentialsInput, candidate: SignInCandidate): CodeTarget {
+export function buildCodeTarget(credentials: CredentialsInput, candidate: SignInCandidate): CodeTarget {
   return {
     purpose: 'member_sign_in',
     subject: credentials.cpf,

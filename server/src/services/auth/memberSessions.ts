@@ -4,6 +4,7 @@ import { addDays } from 'date-fns';
 import type { Knex } from 'knex';
 import type { DatabaseContext } from '../../context';
 import { defineStatement } from '../../db/statement';
+import { createSignInAlerts } from '../account/signInAlerts';
 import type { MemberActor } from '../actors';
 import { publishEvent } from '../events/publishEvent';
 import { generateToken, hashToken } from '../secrets';
@@ -36,6 +37,8 @@ export async function createMemberSession(
   db: Knex,
   { memberId, deviceName, now }: { memberId: string; deviceName: string | null; now: Date },
 ): Promise<string> {
+  // Runs before the insert, so that only the other phones are alerted.
+  await createSignInAlerts(db, { memberId, deviceName, now });
   const token = generateToken();
   await db('member_sessions').insert({
     token_hash: hashToken(token),

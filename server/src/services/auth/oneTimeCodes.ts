@@ -2,6 +2,7 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import { CODE_TTL_MINUTES, MAX_CODE_ATTEMPTS } from '@buriti/contracts/api/activation';
 import type { Language } from '@buriti/contracts/fields';
 import { addMinutes } from 'date-fns';
+import type { Knex } from 'knex';
 import type { Context } from '../../context';
 import { AppError } from '../../errors';
 import { renderCodeMail, type CodePurpose } from '../../templates/codeMail';
@@ -19,7 +20,9 @@ export interface CodeTarget {
   recipient: string;
 }
 
-function hashSubject(context: Context, target: CodeTarget): Buffer {
+type CodeOwner = Pick<CodeTarget, 'purpose' | 'subject'>;
+
+function hashSubject(context: Context, target: CodeOwner): Buffer {
   return computeHmac(context.settings.APP_SECRET, [target.purpose, target.subject]);
 }
 
@@ -51,6 +54,12 @@ export async function sendCode(context: Context, target: CodeTarget, language: L
     .onConflict('subject_hash')
     .merge();
   return expiresAt;
+}
+
+export async function deleteCode(context: Context, trx: Knex.Transaction, owner: CodeOwner): Promise<void> {
+  await trx('one_time_codes')
+    .where({ subject_hash: hashSubject(context, owner) })
+    .delete();
 }
 
 /** Verifies and deletes the code. Call it outside a transaction: a failed attempt must still be counted. */

@@ -3,8 +3,7 @@ import type { MemberActor, StaffActor } from '../actors';
 import type { Audience } from './publishEvent';
 
 export function getAudiences(actor: MemberActor | StaffActor): Audience[] {
-  const audiences: Audience[] = [];
-  if (actor.type === 'member') audiences.push(`member:${actor.id}`);
+  const audiences: Audience[] = [`${actor.type}:${actor.id}`];
   if (actor.type === 'staff' && actor.providerId) audiences.push(`provider:${actor.providerId}`);
   if (actor.role === 'analyst' || actor.role === 'admin') audiences.push('analysts');
   if (actor.role === 'support' || actor.role === 'admin') audiences.push('support');

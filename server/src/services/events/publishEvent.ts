@@ -3,7 +3,7 @@ import type { Knex } from 'knex';
 
 export const EVENT_CHANNEL = 'buriti_events';
 
-export type Audience = `member:${string}` | `provider:${string}` | 'analysts' | 'support';
+export type Audience = `${'member' | 'staff' | 'provider'}:${string}` | 'analysts' | 'support';
 
 /** The NOTIFY payload. */
 export type EventMessage = [audience: Audience, topic: EventTopic];
