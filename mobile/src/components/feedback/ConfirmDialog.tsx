@@ -1,0 +1,76 @@
+import { radius, spacing } from '@buriti/contracts/tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useColors } from '../../theme/useColors';
+import { Overlay } from '../layout/Overlay';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Text } from '../ui/Text';
+
+interface ConfirmDialogProps {
+  visible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  /** The confirmed action is running, so the dialog cannot be dismissed. */
+  busy?: boolean;
+  onConfirm: () => unknown;
+  onDismiss: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({ visible, title, busy = false, ...props }: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  if (!visible) return null;
+
+  function handleDismiss() {
+    if (!busy) props.onDismiss();
+  }
+
+  return (
+    <Overlay label={title} onDismiss={handleDismiss}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.dialog, { backgroundColor: colors.card }]}
+        contentContainerStyle={styles.content}
+      >
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
+        <Text color="textSecondary">{props.message}</Text>
+        {props.children}
+        <ButtonRow>
+          <Button
+            variant="tonal"
+            label={props.cancelLabel ?? t('common.actions.cancel')}
+            disabled={busy}
+            onPress={handleDismiss}
+          />
+          <Button
+            variant={props.danger ? 'danger' : 'primary'}
+            label={props.confirmLabel}
+            busy={busy}
+            onPress={props.onConfirm}
+          />
+        </ButtonRow>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexGrow: 0,
+    width: '90%',
+    maxWidth: 420,
+    maxHeight: '85%',
+    alignSelf: 'center',
+    borderRadius: radius.card,
+  },
+  content: { gap: spacing.lg, padding: spacing.xl },
+});

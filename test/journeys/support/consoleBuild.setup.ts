@@ -1,0 +1,4 @@
+import { test } from '@playwright/test';
+import { buildConsole } from './buildConsole';
+
+test('build the console', () => buildConsole());

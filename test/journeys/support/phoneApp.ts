@@ -1,0 +1,47 @@
+import { expect, type Page } from '@playwright/test';
+import { SESSION_STORAGE_KEY } from '../../../dev/phone/standIns/tokenStorage';
+
+/** Drives the phone app in `page`. The server at `apiUrl` must list `appUrl` in CORS_ORIGINS. */
+export class PhoneApp {
+  constructor(
+    readonly page: Page,
+    private readonly appUrl: string,
+    private readonly apiUrl: string,
+  ) {}
+
+  /** `settings` are the query parameters that the browser entry point reads. */
+  async open(settings: { sentryDsn?: string } = {}): Promise<void> {
+    await this.page.goto(`${this.appUrl}/?${new URLSearchParams({ api: this.apiUrl, ...settings })}`);
+  }
+
+  /** Stores a session as activation would, once, so that signing out survives a reload. */
+  async storeSession({ token, accountId }: { token: string; accountId: string }): Promise<void> {
+    const blankUrl = `${this.appUrl}/blank`;
+    await this.page.route(blankUrl, (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+      times: 1,
+    });
+    await this.page.goto(blankUrl);
+    await this.page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+      key: SESSION_STORAGE_KEY,
+      value: JSON.stringify({ token, accountId }),
+    });
+  }
+
+  async openSignedIn(member: { token: string; accountId: string }): Promise<void> {
+    await this.storeSession(member);
+    await this.open();
+    await this.page.getByRole('tablist').waitFor();
+  }
+
+  /** Cuts or restores the connection to the server. The app's own files still load, as they do on a phone. */
+  async setOffline(isOffline: boolean): Promise<void> {
+    const apiPattern = `${this.apiUrl}/**`;
+    if (isOffline) await this.page.route(apiPattern, (route) => route.abort('internetdisconnected'));
+    else await this.page.unroute(apiPattern);
+    // NetInfo probes the server when the browser reports a network change.
+    await this.page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
+    await expect(this.page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible({
+      visible: isOffline,
+    });
+  }
+}
