@@ -1,0 +1,42 @@
+import type { LiveEvent } from '@buriti/contracts/api/events';
+import { staffSessionApi } from '@buriti/contracts/staff/session';
+import { focusManager, type QueryFilters } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { queryClient } from './queryClient';
+
+const RECONNECT_DELAY_MS = 5_000;
+
+const subscribeToVisibility = (onChange: () => void) => focusManager.subscribe(onChange);
+
+async function refetchQueries({ topic }: LiveEvent): Promise<void> {
+  const filters: QueryFilters = {
+    predicate: ({ meta }) => meta?.topics !== undefined && (topic === 'all' || meta.topics.includes(topic)),
+  };
+  // A first fetch that is in flight may predate the change, and invalidation alone would reuse it.
+  await queryClient.cancelQueries({ ...filters, type: 'active' });
+  await queryClient.invalidateQueries(filters);
+}
+
+/** Refetches queries on server-sent events. A hidden tab disconnects: HTTP/1.1 allows six connections a host. */
+export function useLiveEvents(): void {
+  const isVisible = useSyncExternalStore(subscribeToVisibility, () => focusManager.isFocused());
+  const isOnline = useIsOnline();
+  const [reconnectCount, setReconnectCount] = useState(0);
+
+  useEffect(() => {
+    if (!isVisible || !isOnline) return;
+    let reconnectTimer: number | undefined;
+    const source = new EventSource(staffSessionApi.streamEvents.path);
+    source.onmessage = ({ data }: MessageEvent<string>) => void refetchQueries(JSON.parse(data) as LiveEvent);
+    source.onerror = () => {
+      // EventSource reconnects by itself, except after an HTTP error status.
+      if (source.readyState !== EventSource.CLOSED) return;
+      reconnectTimer = window.setTimeout(() => setReconnectCount(reconnectCount + 1), RECONNECT_DELAY_MS);
+    };
+    return () => {
+      clearTimeout(reconnectTimer);
+      source.close();
+    };
+  }, [isVisible, isOnline, reconnectCount]);
+}

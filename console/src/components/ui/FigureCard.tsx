@@ -1,0 +1,34 @@
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Skeleton } from '../feedback/Skeleton';
+import { IconTile } from './IconTile';
+
+const MAX_LARGE_VALUE_LENGTH = 13;
+
+interface FigureCardProps {
+  label: string;
+  /** Undefined while loading. */
+  value: string | number | undefined;
+  icon: LucideIcon;
+  hint?: ReactNode;
+}
+
+export function FigureCard({ label, value, icon, hint }: FigureCardProps) {
+  const isLong = String(value).length > MAX_LARGE_VALUE_LENGTH;
+  return (
+    <div role="group" aria-label={label} className="min-w-0 rounded-card bg-card p-5 shadow-card">
+      {/* A float lets a wide value move below the icon and take the card's full width. */}
+      <div className="float-right ml-2">
+        <IconTile icon={icon} />
+      </div>
+      <p className="text-sm text-muted">{label}</p>
+      {value === undefined ? (
+        <Skeleton className="mt-1 h-8 w-20" />
+      ) : (
+        <p className={clsx('mt-1 font-heading font-bold', isLong ? 'text-xl/8' : 'text-2xl')}>{value}</p>
+      )}
+      {hint && <p className="mt-1 text-xs text-muted">{hint}</p>}
+    </div>
+  );
+}

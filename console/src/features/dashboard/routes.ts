@@ -1,0 +1,3 @@
+import type { FeatureRoute } from '../../routes/featureRoute';
+
+export const dashboardRoutes: FeatureRoute[] = [];

@@ -1,0 +1,37 @@
+import { STAFF_COOKIE_NAME } from '@buriti/server/middleware/staffCookie';
+import type { Locator, Page } from '@playwright/test';
+
+/** Drives the console that the server at `serverUrl` serves, in `page`. */
+export class StaffConsole {
+  constructor(
+    readonly page: Page,
+    private readonly serverUrl: string,
+  ) {}
+
+  async open(path = '/'): Promise<void> {
+    await this.page.goto(`${this.serverUrl}/console${path}`);
+  }
+
+  async openSignedIn({ token }: { token: string }, path = '/'): Promise<void> {
+    const domain = new URL(this.serverUrl).hostname;
+    await this.page.context().addCookies([{ name: STAFF_COOKIE_NAME, value: token, domain, path: '/staff' }]);
+    await this.open(path);
+    await this.page.getByRole('main').waitFor();
+  }
+
+  /** Fills in the sign-in page. Calls `readCode` once the code field is shown. */
+  async signIn(email: string, readCode: () => string | Promise<string>): Promise<void> {
+    await this.page.getByLabel('E-mail').fill(email);
+    await this.page.getByRole('button', { name: 'Enviar código', exact: true }).click();
+    const codeInput = this.page.getByLabel('Código de 6 dígitos');
+    await codeInput.waitFor();
+    await codeInput.fill(await readCode());
+    await codeInput.press('Enter');
+  }
+
+  /** Types `optionName` into a city, provider or employer picker, and selects that option. */
+  async pickOption(combobox: Locator, optionName: string): Promise<void> {
+    await combobox.fill(optionName);
+    await this.page.getByRole('listbox').getByRole('option', { name: optionName }).first().click();
+  }
+}
