@@ -1,0 +1,15 @@
+export const COLORECTAL_SURGERY_TYPES = {
+  hemorroidectomia: 'Hemorroidectomia',
+  'fissurectomia-anal': 'Fissurectomia anal',
+  'fistulectomia-anal': 'Fistulectomia anal',
+  'esfincterotomia-anal': 'Esfincterotomia anal',
+  'esfincteroplastia-anal': 'Esfincteroplastia anal',
+  'exerese-cisto-pilonidal': 'Exérese de cisto pilonidal',
+  hemicolectomia: 'Hemicolectomia',
+  'colectomia-total': 'Colectomia total',
+  retossigmoidectomia: 'Retossigmoidectomia',
+  retopexia: 'Retopexia',
+  colostomia: 'Colostomia',
+  ileostomia: 'Ileostomia',
+  'reconstrucao-transito-intestinal': 'Reconstrução do trânsito intestinal',
+};
