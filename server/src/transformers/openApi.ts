@@ -3,7 +3,7 @@ import { ERRORS } from '@buriti/contracts/errors';
 import { FIELD_ERRORS } from '@buriti/contracts/fieldErrors';
 import { IDEMPOTENCY_KEY_HEADER } from '@buriti/contracts/headers';
 import * as z from 'zod';
-import { version } from '../../package.json';
+import packageJson from '../../package.json' with { type: 'json' };
 import { STAFF_COOKIE_NAME } from '../middleware/staffCookie';
 import type { Access } from '../routes/access';
 import type { Route } from '../routes/route';
@@ -85,7 +85,7 @@ export function buildOpenApiDocument(routes: Route[], publicUrl: string) {
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Buriti', version },
+    info: { title: 'Buriti', version: packageJson.version },
     servers: [{ url: publicUrl }],
     paths,
     components: {
