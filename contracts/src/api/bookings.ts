@@ -33,7 +33,7 @@ export const bookingSchema = z.object({
   memberId: idField,
   patientType: patientTypeSchema,
   dependantId: idField.nullable(),
-  /** Null for a former dependant. */
+  /** Null for a former dependant, once the booking is no longer upcoming. */
   patientName: z.string().nullable(),
   offerId: idField,
   serviceName: z.string(),
@@ -76,6 +76,9 @@ const bookingInput = z.object({
 });
 export type BookingInput = z.infer<typeof bookingInput>;
 
+const bookingScopeSchema = z.enum(['all', 'upcoming', 'past']);
+export type BookingScope = z.infer<typeof bookingScopeSchema>;
+
 export const bookingApi = {
   createBooking: defineEndpoint({
     method: 'post',
@@ -89,7 +92,7 @@ export const bookingApi = {
     method: 'get',
     path: '/bookings',
     summary: 'List bookings: upcoming ones soonest first, otherwise newest first',
-    query: pageQuery.extend({ scope: z.enum(['all', 'upcoming', 'past']).default('all') }),
+    query: pageQuery.extend({ scope: bookingScopeSchema.default('all') }),
     response: wrapPage(bookingSchema),
   }),
   getBooking: defineEndpoint({

@@ -3,6 +3,9 @@ import { defineEndpoint, emptyResponse, wrapItem, wrapPage } from '../endpoint';
 import { idField, idParams, pageQuery, timestampField } from '../fields';
 import { MAX_INSTALMENTS } from '../rules/instalments';
 
+/** The link by which the return page hands a phone back to the app. */
+export const PAYMENT_RETURN_LINK = 'buriti://payment-return';
+
 export const paymentStatusSchema = z.enum(['pending', 'approved', 'declined', 'refunded']);
 export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
 
@@ -34,10 +37,10 @@ export const refundSchema = z.object({
 });
 export type Refund = z.infer<typeof refundSchema>;
 
-const paymentHistoryItemSchema = paymentSchema.extend({
-  serviceName: z.string(),
-  refundStatus: refundStatusSchema.nullable(),
-});
+/** An approved payment with a `refundStatus` is being returned: it did not, or no longer does, pay for a seat. */
+const paymentWithRefundSchema = paymentSchema.extend({ refundStatus: refundStatusSchema.nullable() });
+
+const paymentHistoryItemSchema = paymentWithRefundSchema.extend({ serviceName: z.string() });
 export type PaymentHistoryItem = z.infer<typeof paymentHistoryItemSchema>;
 
 export const paymentApi = {
@@ -67,7 +70,7 @@ export const paymentApi = {
     path: '/bookings/:id/payment',
     summary: "Query the gateway and get the booking's current payment",
     params: idParams,
-    response: wrapItem(paymentSchema),
+    response: wrapItem(paymentWithRefundSchema),
   }),
   listPayments: defineEndpoint({
     method: 'get',
@@ -75,6 +78,12 @@ export const paymentApi = {
     summary: "List the member's payments, newest first",
     query: pageQuery,
     response: wrapPage(paymentHistoryItemSchema),
+  }),
+  showReturnPage: defineEndpoint({
+    method: 'get',
+    path: '/payments/return',
+    summary: 'Show the page to which the hosted form returns the browser',
+    response: 'file',
   }),
   receiveWebhook: defineEndpoint({
     method: 'post',

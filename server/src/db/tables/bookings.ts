@@ -30,12 +30,16 @@ export interface BookingRow {
   completed_at: Date | null;
   cancelled_at: Date | null;
   cancelled_by: Booking['cancelledBy'];
+  /** Why support cancelled the booking, or refunded it after the visit. */
   cancel_reason: string | null;
+  /** When the booking of a deleted account was separated from its payments. */
+  anonymized_at: Date | null;
 }
 
 export interface PaymentRow {
   id: string;
-  booking_id: string;
+  /** Null for a checkout that was still unpaid when its booking was anonymized. */
+  booking_id: string | null;
   provider_ref: string | null;
   /** What the server asked the gateway to charge. */
   requested_amount_cents: number;
@@ -45,7 +49,16 @@ export interface PaymentRow {
   instalments: number;
   status: PaymentStatus;
   decline_reason: string | null;
+  /** The checkout ended unpaid. Its status is declined, and lists omit it. */
+  abandoned: boolean;
+  /** Copied from the member when the account is deleted. */
+  payer_name: string | null;
+  payer_cpf: string | null;
   created_at: Date;
+  /** The expiry that was sent to the gateway. */
+  expires_at: Date;
+  /** When the booking stopped waiting for this payment. */
+  closed_at: Date | null;
   approved_at: Date | null;
   updated_at: Date;
 }
@@ -57,6 +70,8 @@ export interface RefundRow {
   status: RefundStatus;
   created_at: Date;
   completed_at: Date | null;
+  /** When finance replaced this failed refund with a new one. */
+  retried_at: Date | null;
 }
 
 export interface PolicyRow {
@@ -68,11 +83,23 @@ export interface PolicyRow {
   issued_at: Date;
 }
 
+/** What remains of a deleted account's payment. */
+export interface TaxRecordRow {
+  id: string;
+  payer_name: string;
+  payer_cpf: string;
+  amount_cents: number;
+  paid_on: string;
+  provider_ref: string | null;
+  refunded_on: string | null;
+}
+
 declare module 'knex/types/tables' {
   interface Tables {
     bookings: BookingRow;
     payments: PaymentRow;
     refunds: RefundRow;
     insurance_policies: PolicyRow;
+    tax_records: TaxRecordRow;
   }
 }
