@@ -7,10 +7,10 @@ interface QueuedJob {
   payload: unknown;
 }
 
-// The public `jobs` view omits payloads.
+// The public `jobs` view omits payloads. A job queued without runAt is due whatever the test clock says.
 const TAKE_DUE_JOBS_SQL = `
   delete from graphile_worker._private_jobs jobs using graphile_worker._private_tasks tasks
-  where tasks.id = jobs.task_id and jobs.run_at <= greatest(?, jobs.created_at)
+  where tasks.id = jobs.task_id and (jobs.run_at <= ? or jobs.run_at in (jobs.created_at, jobs.updated_at))
   returning jobs.id, tasks.identifier as name, jobs.payload`;
 
 /** Runs the handler named `jobName` once. Use it for recurring jobs. */
