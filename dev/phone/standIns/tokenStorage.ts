@@ -1,6 +1,6 @@
 import type { Session, TokenStorage } from '@buriti/mobile/src/device/tokenStorage';
 
-export const SESSION_STORAGE_KEY = 'buriti.session';
+const SESSION_STORAGE_KEY = 'buriti.session';
 
 export function createBrowserTokenStorage(): TokenStorage {
   return {

@@ -4,6 +4,7 @@ import type { EventTopic } from '@buriti/contracts/api/events';
 export const queryKeys = {
   member: ['member'],
   sessions: ['sessions'],
+  deletionPreview: ['deletionPreview'],
   dependants: ['dependants'],
   offers: ['offers'],
   /** For every query that involves search words or coordinates. */
@@ -36,7 +37,7 @@ export const PERSISTED_ROOTS: QueryRoot[] = [
 export const ROOTS_BY_TOPIC: Record<EventTopic, QueryRoot[]> = {
   account: ['member', 'dependants'],
   sessions: ['sessions'],
-  bookings: ['bookings', 'payments', 'savings', 'slots'],
+  bookings: ['bookings', 'payments', 'savings', 'slots', 'deletionPreview'],
   referrals: ['referrals'],
   analystQueue: ['analystQueue'],
   support: ['support'],

@@ -7,7 +7,6 @@ import { offersFeature } from '../features/offers/feature';
 import { profileFeature } from '../features/profile/feature';
 import { referralsFeature } from '../features/referrals/feature';
 import { remindersFeature } from '../features/reminders/feature';
-import { supportFeature } from '../features/support/feature';
 import type { Feature } from './types';
 
 export const FEATURES: Feature[] = [
@@ -20,5 +19,4 @@ export const FEATURES: Feature[] = [
   analystFeature,
   familyFeature,
   profileFeature,
-  supportFeature,
 ];

@@ -1,7 +1,6 @@
 import { startTestStack, type TestStack } from '../../support/stack';
 import { startAppServer } from './appServer';
 import { test as baseTest } from './browserErrors';
-import { CONSOLE_DIRECTORY } from './buildConsole';
 import { PhoneApp } from './phoneApp';
 
 export { expect } from '@playwright/test';
@@ -9,6 +8,8 @@ export { expect } from '@playwright/test';
 interface AppFixtures {
   /** Extra server settings, set with `test.use`. */
   serverEnvironment: Record<string, string>;
+  /** The console build that the server serves, if any. */
+  consoleDirectory: string | undefined;
   stack: TestStack;
   app: PhoneApp;
   /** Creates another phone, with its own storage, on the same server. */
@@ -28,11 +29,12 @@ export const test = baseTest.extend<AppFixtures, { appUrl: string }>({
   ],
 
   serverEnvironment: [{}, { option: true }],
+  consoleDirectory: [undefined, { option: true }],
 
-  stack: async ({ appUrl, serverEnvironment, context }, use) => {
+  stack: async ({ appUrl, serverEnvironment, consoleDirectory, context }, use) => {
     const stack = await startTestStack({
       runsJobs: true,
-      consoleDirectory: CONSOLE_DIRECTORY,
+      consoleDirectory,
       environment: { CORS_ORIGINS: appUrl, ...serverEnvironment },
     });
     await use(stack);

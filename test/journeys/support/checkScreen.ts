@@ -2,6 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
+/** A valid hint on Android and iOS, which react-native-web passes to the DOM untranslated. */
+const NATIVE_AUTOFILL_HINT = /^autocomplete-valid: .*autocomplete="birthdate-full"/;
+
 async function saveScreenshot(page: Page, name: string, outputDirectory: string): Promise<void> {
   const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
   const fileName = `${name}-${isDark ? 'dark' : 'light'}-${page.viewportSize()?.width}.png`;
@@ -12,7 +15,8 @@ async function listSevereViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`))
+    .filter((violation) => !NATIVE_AUTOFILL_HINT.test(violation));
 }
 
 /** Runs in the page. Lists text that crosses the viewport's edge outside any horizontal scroller. */

@@ -1,5 +1,12 @@
 import { expect, type Page } from '@playwright/test';
-import { SESSION_STORAGE_KEY } from '../../../dev/phone/standIns/tokenStorage';
+
+/** Where the browser's stand-in for secure storage keeps the session. */
+const SESSION_STORAGE_KEY = 'buriti.session';
+
+interface SignedInMember {
+  id: string;
+  token: string;
+}
 
 /** Drives the phone app in `page`. The server at `apiUrl` must list `appUrl` in CORS_ORIGINS. */
 export class PhoneApp {
@@ -15,7 +22,7 @@ export class PhoneApp {
   }
 
   /** Stores a session as activation would, once, so that signing out survives a reload. */
-  async storeSession({ token, accountId }: { token: string; accountId: string }): Promise<void> {
+  async storeSession({ token, id: accountId }: SignedInMember): Promise<void> {
     const blankUrl = `${this.appUrl}/blank`;
     await this.page.route(blankUrl, (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
       times: 1,
@@ -27,7 +34,7 @@ export class PhoneApp {
     });
   }
 
-  async openSignedIn(member: { token: string; accountId: string }): Promise<void> {
+  async openSignedIn(member: SignedInMember): Promise<void> {
     await this.storeSession(member);
     await this.open();
     await this.page.getByRole('tablist').waitFor();

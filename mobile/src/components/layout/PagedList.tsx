@@ -1,6 +1,6 @@
 import { spacing } from '@buriti/contracts/tokens';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../api/usePagedQuery';
 import { ErrorState } from '../feedback/ErrorState';
@@ -8,12 +8,25 @@ import { QueryState } from '../feedback/QueryState';
 import { Skeleton } from '../feedback/Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
+type ListQuery<Item> = { data: Item[] | undefined } & Pick<
+  PagedQuery<Item>,
+  | 'error'
+  | 'isFetching'
+  | 'refetch'
+  | 'loadMore'
+  | 'isFetchingNextPage'
+  | 'isFetchNextPageError'
+  | 'fetchNextPage'
+>;
+
 interface PagedListProps<Item> {
-  query: PagedQuery<Item>;
+  query: ListQuery<Item>;
   /** Rows are recycled, so they must keep no state of their own. */
   renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
   header?: ReactNode;
+  /** The list scrolls to the top whenever this changes. */
+  scrollResetKey?: string;
 }
 
 export function PagedList<Item extends { id: string }>({
@@ -21,10 +34,18 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  scrollResetKey,
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       tabIndex={0}
       data={query.data ?? []}
       keyExtractor={(item) => item.id}
@@ -44,7 +65,7 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-function NextPageState<Item>({ query }: { query: PagedQuery<Item> }) {
+function NextPageState<Item>({ query }: { query: ListQuery<Item> }) {
   if (query.isFetchingNextPage) return <Skeleton cardCount={1} />;
   if (query.isFetchNextPageError) return <ErrorState error={query.error} onRetry={query.fetchNextPage} />;
   return null;
