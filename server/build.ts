@@ -4,7 +4,11 @@ import packageJson from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts', admin: 'src/cli/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    admin: 'src/cli/main.ts',
+    decodeWorker: 'src/services/imports/reader/decodeWorker.js',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -9,7 +9,7 @@ export type StaffRole = z.infer<typeof staffRoleSchema>;
 /** Marks a request that no user action caused, so that it does not extend the idle timeout. */
 export const BACKGROUND_REQUEST_HEADER = 'X-Background-Request';
 
-const staffUserSchema = z.object({
+export const staffUserSchema = z.object({
   id: idField,
   email: z.string(),
   role: staffRoleSchema,

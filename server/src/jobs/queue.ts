@@ -39,6 +39,8 @@ interface EnqueueOptions {
   runAt?: Date;
   /** Replaces the queued job that has the same key. */
   jobKey?: string;
+  /** Jobs with a lower value run first. The default is 0. */
+  priority?: number;
 }
 
 /** Pass the transaction that causes the job as `db`. A job that throws is retried with exponential backoff. */
@@ -48,10 +50,11 @@ export async function enqueueJob<Payload>(
   payload: Payload,
   options: EnqueueOptions = {},
 ): Promise<void> {
-  await db.raw('select 1 from graphile_worker.add_job(?, ?, run_at => ?, job_key => ?)', [
+  await db.raw('select 1 from graphile_worker.add_job(?, ?, run_at => ?, job_key => ?, priority => ?)', [
     job.name,
     JSON.stringify(payload),
     options.runAt ?? null,
     options.jobKey ?? null,
+    options.priority ?? 0,
   ]);
 }

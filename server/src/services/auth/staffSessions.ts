@@ -1,4 +1,5 @@
 import { addMinutes, subHours } from 'date-fns';
+import type { Knex } from 'knex';
 import type { Context, DatabaseContext } from '../../context';
 import { defineStatement } from '../../db/statement';
 import type { StaffRow } from '../../db/tables/staff';
@@ -66,14 +67,16 @@ export async function deleteStaffSession({ db }: DatabaseContext, sessionId: str
   await db('staff_sessions').where({ id: sessionId }).delete();
 }
 
-export async function getStaffUser({ db }: DatabaseContext, staffId: string): Promise<StaffUserRow> {
-  const row = await db('staff')
+/** Selects StaffUserRow columns. */
+export function selectStaffUsers(db: Knex): Knex.QueryBuilder {
+  return db('staff')
     .leftJoin('employers', 'employers.id', 'staff.employer_id')
     .leftJoin('providers', 'providers.id', 'staff.provider_id')
-    .where('staff.id', staffId)
-    .first<StaffUserRow | undefined>(
-      'staff.*',
-      db.raw('coalesce(employers.name, providers.name) as organization_name'),
-    );
-  return requireFound(row);
+    .select('staff.*', db.raw('coalesce(employers.name, providers.name) as organization_name'));
+}
+
+export async function getStaffUser({ db }: DatabaseContext, staffId: string): Promise<StaffUserRow> {
+  return requireFound(
+    await selectStaffUsers(db).where('staff.id', staffId).first<StaffUserRow | undefined>(),
+  );
 }
