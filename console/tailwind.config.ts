@@ -9,14 +9,7 @@ import {
 } from '@buriti/contracts/tokens';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
-
-function declareVariables(colors: ColorScheme): Record<string, string> {
-  return Object.fromEntries(Object.entries(colors).map(([name, color]) => [`--${name}`, color]));
-}
-
-function getVariable(name: keyof ColorScheme): string {
-  return `var(--${name})`;
-}
+import { declareColorVariables, getColorVariable } from './src/config/colorVariables';
 
 function convertToRem(sizes: Record<string, number>): Record<string, string> {
   return Object.fromEntries(Object.entries(sizes).map(([name, pixels]) => [name, `${pixels / 16}rem`]));
@@ -28,20 +21,20 @@ export default {
       blue,
       slate,
       white: lightColors.card,
-      page: getVariable('page'),
-      card: getVariable('card'),
-      line: getVariable('line'),
-      input: getVariable('inputBorder'),
-      foreground: getVariable('text'),
-      muted: getVariable('textSecondary'),
-      primary: getVariable('primary'),
-      'on-primary': getVariable('onPrimary'),
-      price: getVariable('price'),
-      info: { DEFAULT: getVariable('infoText'), tint: getVariable('infoTint') },
-      success: { DEFAULT: getVariable('successText'), tint: getVariable('successTint') },
-      warning: { DEFAULT: getVariable('warningText'), tint: getVariable('warningTint') },
-      danger: { DEFAULT: getVariable('dangerText'), tint: getVariable('dangerTint') },
-      neutral: { DEFAULT: getVariable('neutralText'), tint: getVariable('neutralTint') },
+      page: getColorVariable('page'),
+      card: getColorVariable('card'),
+      line: getColorVariable('line'),
+      input: getColorVariable('inputBorder'),
+      foreground: getColorVariable('text'),
+      muted: getColorVariable('textSecondary'),
+      primary: getColorVariable('primary'),
+      'on-primary': getColorVariable('onPrimary'),
+      price: getColorVariable('price'),
+      info: { DEFAULT: getColorVariable('infoText'), tint: getColorVariable('infoTint') },
+      success: { DEFAULT: getColorVariable('successText'), tint: getColorVariable('successTint') },
+      warning: { DEFAULT: getColorVariable('warningText'), tint: getColorVariable('warningTint') },
+      danger: { DEFAULT: getColorVariable('dangerText'), tint: getColorVariable('dangerTint') },
+      neutral: { DEFAULT: getColorVariable('neutralText'), tint: getColorVariable('neutralTint') },
     },
     extend: {
       borderRadius: convertToRem(radius),
@@ -53,8 +46,8 @@ export default {
   plugins: [
     plugin((api) => {
       api.addBase({
-        ':root': declareVariables(lightColors),
-        '@media (prefers-color-scheme: dark)': { ':root': declareVariables(darkColors) },
+        ':root': declareColorVariables(lightColors),
+        '@media (prefers-color-scheme: dark)': { ':root': declareColorVariables(darkColors) },
       });
     }),
   ],

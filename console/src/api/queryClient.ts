@@ -3,6 +3,7 @@ import type { StaffUser } from '@buriti/contracts/staff/session';
 import { matchQuery, MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from './ApiError';
 import { SESSION_QUERY_KEY } from './queryKeys';
+import { setSessionHint } from './sessionHint';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -31,6 +32,7 @@ export function clearUserData(): void {
 
 /** Replaces the signed-in user, and discards everything cached for the previous one. */
 export function setSessionUser(user: StaffUser | null): void {
+  setSessionHint(user !== null);
   void queryClient.cancelQueries({ queryKey: SESSION_QUERY_KEY });
   queryClient.setQueryData(SESSION_QUERY_KEY, user);
   clearUserData();

@@ -4,15 +4,18 @@ import { hasErrorCode } from './ApiError';
 import { callApi } from './client';
 import { clearUserData, queryClient } from './queryClient';
 import { SESSION_QUERY_KEY } from './queryKeys';
+import { hasSessionHint, setSessionHint } from './sessionHint';
 
 const SESSION_CHECK_INTERVAL_MS = 60_000;
 
 async function fetchSessionUser(): Promise<StaffUser | null> {
+  if (!hasSessionHint()) return null;
   try {
     return (await callApi(staffSessionApi.getCurrentUser, {})).data;
   } catch (error) {
-    if (hasErrorCode(error, 'signed_out')) return null;
-    throw error;
+    if (!hasErrorCode(error, 'signed_out')) throw error;
+    setSessionHint(false);
+    return null;
   }
 }
 

@@ -29,6 +29,7 @@ function parseWallClock(timestamp: string): Date {
 export function createFormatters(language: Language) {
   const dateStyle = DATE_STYLES[language];
   const numberFormat = new Intl.NumberFormat(language);
+  const compactFormat = new Intl.NumberFormat(language, { notation: 'compact', maximumFractionDigits: 2 });
   const relativeFormat = new Intl.RelativeTimeFormat(DATE_LOCALES[language], {
     style: 'short',
     numeric: 'always',
@@ -51,6 +52,7 @@ export function createFormatters(language: Language) {
   return {
     language,
     formatMoney: (cents: number) => formatMoney(cents, language),
+    formatCompactMoney: (cents: number) => `R$\u00a0${compactFormat.format(cents / 100)}`,
     formatNumber: (value: number) => numberFormat.format(value),
     formatDate: createDateFormatter(parseISO, { dateStyle }),
     formatDayAndMonth: createDateFormatter(parseISO, { day: 'numeric', month: 'short' }),

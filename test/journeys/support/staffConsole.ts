@@ -1,5 +1,6 @@
 import { STAFF_COOKIE_NAME } from '@buriti/server/middleware/staffCookie';
 import type { Locator, Page } from '@playwright/test';
+import { SESSION_HINT_COOKIE } from '../../../console/src/api/sessionHint';
 
 /** Drives the console that the server at `serverUrl` serves, in `page`. */
 export class StaffConsole {
@@ -14,7 +15,10 @@ export class StaffConsole {
 
   async openSignedIn({ token }: { token: string }, path = '/'): Promise<void> {
     const domain = new URL(this.serverUrl).hostname;
-    await this.page.context().addCookies([{ name: STAFF_COOKIE_NAME, value: token, domain, path: '/staff' }]);
+    await this.page.context().addCookies([
+      { name: STAFF_COOKIE_NAME, value: token, domain, path: '/staff' },
+      { ...SESSION_HINT_COOKIE, domain },
+    ]);
     await this.open(path);
     await this.page.getByRole('main').waitFor();
   }

@@ -14,8 +14,7 @@ export function CityCombobox(props: ComboboxControlProps) {
       {...props}
       selectedLabel={props.value ?? ''}
       options={cities.map((city) => ({ id: city, name: city }))}
-      placeholder={t('common.typeToSearch')}
-      emptyText={searchText ? t('common.noResults') : t('common.typeToSearch')}
+      emptyText={searchText ? undefined : t('common.typeToSearch')}
       onSearch={setSearchText}
     />
   );

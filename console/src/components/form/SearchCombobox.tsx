@@ -1,6 +1,7 @@
 import { Combobox, ComboboxButton, ComboboxInput, ComboboxOption, ComboboxOptions } from '@headlessui/react';
 import { ChevronsUpDown } from 'lucide-react';
 import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 
 export interface ComboboxControlProps {
   value: string | null | undefined;
@@ -14,9 +15,11 @@ export interface ComboboxControlProps {
 interface SearchComboboxProps extends ComboboxControlProps {
   selectedLabel: string;
   options: { id: string; name: string; detail?: string | null }[];
-  placeholder: string;
-  /** Shown in the list when `options` is empty. */
-  emptyText: string;
+  /** Hides `options`, so that Enter cannot select a match of earlier text. */
+  isSearching?: boolean;
+  hasFailed?: boolean;
+  /** Shown in the list when a search has no match. */
+  emptyText?: string;
   onSearch: (text: string) => void;
 }
 
@@ -28,10 +31,19 @@ export function SearchCombobox({
   invalid,
   selectedLabel,
   options,
-  placeholder,
+  isSearching,
+  hasFailed,
   emptyText,
   onSearch,
 }: SearchComboboxProps) {
+  const { t } = useTranslation();
+  const visibleOptions = isSearching ? [] : options;
+
+  function getStatusText(): string {
+    if (isSearching) return t('common.loading');
+    return hasFailed ? t('common.loadFailed') : (emptyText ?? t('common.noResults'));
+  }
+
   return (
     <Combobox value={value ?? null} onChange={onChange} onClose={() => onSearch('')}>
       <div className="relative">
@@ -39,7 +51,7 @@ export function SearchCombobox({
           ref={ref}
           autoComplete="off"
           aria-invalid={invalid}
-          placeholder={placeholder}
+          placeholder={t('common.typeToSearch')}
           maxLength={80}
           displayValue={() => selectedLabel}
           onChange={(event) => onSearch(event.target.value)}
@@ -59,7 +71,7 @@ export function SearchCombobox({
         modal={false}
         className="z-50 w-(--input-width) rounded-input border border-line bg-card p-1 text-sm shadow-lg [--anchor-max-height:24rem]"
       >
-        {options.map(({ id, name, detail }) => (
+        {visibleOptions.map(({ id, name, detail }) => (
           <ComboboxOption
             key={id}
             value={id}
@@ -69,9 +81,9 @@ export function SearchCombobox({
             {detail && <span className="text-xs font-normal text-muted">{detail}</span>}
           </ComboboxOption>
         ))}
-        {options.length === 0 && (
+        {visibleOptions.length === 0 && (
           <ComboboxOption value="" disabled className="p-3 text-muted">
-            {emptyText}
+            {getStatusText()}
           </ComboboxOption>
         )}
       </ComboboxOptions>

@@ -1,6 +1,7 @@
 import { staffSessionApi } from '@buriti/contracts/staff/session';
 import { LogOut } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { setSessionHint } from '../../api/sessionHint';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useStaffUser } from '../../hooks/useStaffUser';
 import { LanguageSwitch } from './LanguageSwitch';
@@ -12,8 +13,11 @@ export function AccountPanel() {
   const { t } = useTranslation();
   const user = useStaffUser();
   const signOut = useApiMutation(staffSessionApi.signOut, {
-    // A page load discards all in-memory state, and the next user lands on their own page.
-    onSuccess: () => window.location.replace(import.meta.env.BASE_URL),
+    onSuccess: () => {
+      setSessionHint(false);
+      // A page load discards all in-memory state, and the next user lands on their own page.
+      window.location.replace(import.meta.env.BASE_URL);
+    },
   });
 
   return (

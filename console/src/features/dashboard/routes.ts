@@ -1,3 +1,11 @@
+import { LayoutGrid } from 'lucide-react';
 import type { FeatureRoute } from '../../routes/featureRoute';
 
-export const dashboardRoutes: FeatureRoute[] = [];
+export const dashboardRoutes: FeatureRoute[] = [
+  {
+    path: '/dashboard',
+    roles: ['admin'],
+    menu: { labelKey: 'dashboard.title', icon: LayoutGrid },
+    loadPage: async () => (await import('./pages/DashboardPage')).DashboardPage,
+  },
+];
