@@ -8,6 +8,7 @@ await build({
     main: 'src/main.ts',
     admin: 'src/cli/main.ts',
     decodeWorker: 'src/services/imports/reader/decodeWorker.js',
+    pdfProcess: 'src/services/referrals/files/pdfProcess.ts',
   },
   outdir: 'dist',
   bundle: true,
