@@ -4,7 +4,7 @@ import { queryKeys } from '../../api/queryKeys';
 
 // This key is persisted. It holds offers only, never the search words or the position that found them.
 const SEEN_OFFERS_KEY = [...queryKeys.offers, 'seen'];
-const MAX_SEEN_OFFER_COUNT = 300;
+const MAX_SEEN_OFFER_COUNT = 200;
 
 /** Most recently seen first. */
 export function getSeenOffers(queryClient: QueryClient): OfferSummary[] {

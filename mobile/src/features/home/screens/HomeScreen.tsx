@@ -2,12 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../../api/queryKeys';
 import { EmergencyBanner } from '../../../components/composite/EmergencyBanner';
-import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layout/Screen';
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { useMember } from '../../../hooks/useMember';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { UpcomingBookings } from '../../bookings/components/UpcomingBookings';
+import { InactiveMemberNotice } from '../../profile/components/InactiveMemberNotice';
+import { PersonalEmailInvitation } from '../../profile/components/PersonalEmailInvitation';
 import { CategoryChips } from '../components/CategoryChips';
 import { ProfileButton } from '../components/ProfileButton';
 import { ReferralCard } from '../components/ReferralCard';
@@ -29,16 +31,14 @@ export function HomeScreen() {
 
   return (
     <Screen
-      eyebrow="Buriti"
+      eyebrow={t('common.appName')}
       title={t('home.greeting', { name: getFirstName(member.name) })}
       headerAction={<ProfileButton memberName={member.name} />}
       headerContent={<SearchButton />}
       onRefresh={refreshQueries}
     >
       <EmergencyBanner />
-      {!member.active && (
-        <Notice tone="warning" title={t('home.inactive.title')} message={t('home.inactive.message')} />
-      )}
+      <InactiveMemberNotice />
       {member.role === 'analyst' && member.active && (
         <Card>
           <ListRow
@@ -51,6 +51,8 @@ export function HomeScreen() {
       )}
       <CategoryChips />
       <ReferralCard />
+      <UpcomingBookings />
+      <PersonalEmailInvitation />
       <ShortcutsCard />
     </Screen>
   );

@@ -16,7 +16,16 @@ import { InlineQueryState } from './InlineQueryState';
 const SKELETON_HEIGHTS = [68, 44];
 
 interface SlotPickerProps {
-  query: SlotsQuery;
+  query: { data: Slot[] | undefined } & Pick<
+    SlotsQuery,
+    | 'error'
+    | 'isFetching'
+    | 'refetch'
+    | 'hasNextPage'
+    | 'loadMore'
+    | 'isFetchingNextPage'
+    | 'isFetchNextPageError'
+  >;
   selectedSlotId: string | null | undefined;
   onSelect: (slot: Slot) => void;
   /** The slot that a booking already has. It cannot be selected. */
