@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { defineEndpoint, wrapItem, wrapPage } from '../endpoint';
 import { defineTextField, emailField, idField, idParams, pageQuery, timestampField } from '../fields';
-import { staffRoleSchema } from './session';
+import { staffRoleSchema, staffUserSchema } from './session';
 
 /** A role, with the organization that restricts it. An id that the role does not use is ignored. */
 const staffAccessInput = z
@@ -19,16 +19,7 @@ export type StaffAccessInput = z.infer<typeof staffAccessInput>;
 export const staffInput = staffAccessInput.safeExtend({ email: emailField });
 export type StaffInput = z.infer<typeof staffInput>;
 
-const staffAccountSchema = z.object({
-  id: idField,
-  email: z.string(),
-  role: staffRoleSchema,
-  employerId: idField.nullable(),
-  providerId: idField.nullable(),
-  organizationName: z.string().nullable(),
-  active: z.boolean(),
-  createdAt: timestampField,
-});
+const staffAccountSchema = staffUserSchema.extend({ active: z.boolean(), createdAt: timestampField });
 export type StaffAccount = z.infer<typeof staffAccountSchema>;
 
 const staffListQuery = pageQuery.extend({

@@ -1,3 +1,6 @@
-import type { Route } from '../route';
+import { auditApi } from '@buriti/contracts/staff/audit';
+import { listEntries } from '../../controllers/staff/audit';
+import { allowStaff } from '../access';
+import { defineRoute } from '../route';
 
-export const auditRoutes: Route[] = [];
+export const auditRoutes = [defineRoute(auditApi.listEntries, allowStaff(), listEntries)];

@@ -1,3 +1,6 @@
-import type { Route } from '../route';
+import { dashboardApi } from '@buriti/contracts/staff/dashboard';
+import { getDashboard } from '../../controllers/staff/dashboard';
+import { allowStaff } from '../access';
+import { defineRoute } from '../route';
 
-export const dashboardRoutes: Route[] = [];
+export const dashboardRoutes = [defineRoute(dashboardApi.getDashboard, allowStaff(), getDashboard)];
