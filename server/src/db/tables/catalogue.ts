@@ -61,6 +61,22 @@ export interface FinancingPartnerRow {
   categories: Category[];
 }
 
+/** A distinct service among the offers. Triggers write it; an absent specialty or code is ''. */
+export interface SearchServiceRow {
+  id: number;
+  category: Category;
+  name: string;
+  specialty: string;
+  tuss_code: string;
+}
+
+export interface SearchTermRow {
+  id: string;
+  phrase: string;
+  normalized_phrase: string;
+  targets: string[];
+}
+
 declare module 'knex/types/tables' {
   interface Tables {
     providers: ProviderRow;
@@ -68,5 +84,7 @@ declare module 'knex/types/tables' {
     surgery_types: SurgeryTypeRow;
     slots: SlotRow;
     financing_partners: FinancingPartnerRow;
+    search_services: SearchServiceRow;
+    search_terms: SearchTermRow;
   }
 }

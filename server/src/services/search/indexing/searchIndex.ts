@@ -1,0 +1,117 @@
+import { setImmediate } from 'node:timers/promises';
+import type { ProviderRow, SearchServiceRow, SearchTermRow } from '../../../db/tables/catalogue';
+import { Dictionary } from '../text/dictionary';
+import { stemWord, tokenizeText } from '../text/tokenize';
+import { GENERIC_WORDS, MODIFIER_WORDS } from '../text/wordLists';
+import type { ServiceKind } from '../vocabulary/serviceKinds';
+import { analyzeService } from './analyzeService';
+import { addPosting, type Postings } from './postings';
+import { BUILT_IN_CONCEPTS, parseSearchTerm, type Concept } from './vocabulary';
+
+const BATCH_SIZE = 200;
+
+type SearchProviderRow = Pick<ProviderRow, 'id' | 'name' | 'neighbourhood' | 'city'>;
+
+export interface SearchSource {
+  version: number;
+  services: SearchServiceRow[];
+  providers: SearchProviderRow[];
+  terms: Pick<SearchTermRow, 'phrase' | 'targets'>[];
+}
+
+export type IndexedService = Pick<SearchServiceRow, 'id' | 'name' | 'category'> & { coreMask: number };
+
+export interface IndexedProvider {
+  id: string;
+  nameStems: string[];
+}
+
+/** The words of the catalogue and the vocabulary. It holds no prices, visibility or slots. */
+export interface SearchIndex {
+  version: number;
+  dictionary: Dictionary;
+  services: IndexedService[];
+  postingsByStem: Map<string, Postings>;
+  postingsByKind: Map<ServiceKind, Postings>;
+  /** Filled on the first use of each concept. */
+  postingsByConcept: Map<Concept, Postings>;
+  providersByStem: Map<string, Set<IndexedProvider>>;
+  /** Each phrase is listed under its longest stem. */
+  phrasesByStem: Map<string, { stems: string[]; concept: Concept }[]>;
+  vocabularyStems: Set<string>;
+}
+
+function getOrCreateValue<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  createValue: () => NoInfer<Value>,
+): Value {
+  const value = map.get(key) ?? createValue();
+  map.set(key, value);
+  return value;
+}
+
+function addService(index: SearchIndex, service: SearchServiceRow): void {
+  const { words, coreMask, flagsByKind } = analyzeService(service);
+  const serviceIndex = index.services.length;
+  index.services.push({ id: service.id, name: service.name, category: service.category, coreMask });
+  for (const { word, flags } of words) {
+    index.dictionary.addWord(word);
+    const postings = getOrCreateValue(index.postingsByStem, stemWord(word), () => new Map());
+    addPosting(postings, serviceIndex, flags);
+  }
+  for (const [kind, flags] of flagsByKind) {
+    getOrCreateValue(index.postingsByKind, kind, () => new Map()).set(serviceIndex, flags);
+  }
+}
+
+function addProvider(index: SearchIndex, { id, name, neighbourhood, city }: SearchProviderRow): void {
+  const nameWords = tokenizeText(name);
+  const provider = { id, nameStems: nameWords.map(stemWord) };
+  for (const word of [...nameWords, ...tokenizeText(`${neighbourhood} ${city.replace(/, \w\w$/, '')}`)]) {
+    index.dictionary.addWord(word);
+    getOrCreateValue(index.providersByStem, stemWord(word), () => new Set()).add(provider);
+  }
+}
+
+function addVocabularyWord(index: SearchIndex, word: string): void {
+  index.dictionary.addWord(word);
+  index.vocabularyStems.add(stemWord(word));
+}
+
+function addConcept(index: SearchIndex, concept: Concept): void {
+  for (const words of [...concept.terms, ...concept.aliases]) {
+    for (const word of words) addVocabularyWord(index, word);
+    const stems = [...new Set(words.map(stemWord))];
+    const longestStem = stems.reduce((longest, stem) => (stem.length > longest.length ? stem : longest));
+    getOrCreateValue(index.phrasesByStem, longestStem, () => []).push({ stems, concept });
+  }
+}
+
+/** Yields to the event loop between batches, so that a rebuild does not stall other requests. */
+async function processInBatches<Item>(items: Item[], processItem: (item: Item) => void): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    items.slice(start, start + BATCH_SIZE).forEach(processItem);
+    await setImmediate();
+  }
+}
+
+export async function buildSearchIndex(source: SearchSource): Promise<SearchIndex> {
+  const index: SearchIndex = {
+    version: source.version,
+    dictionary: new Dictionary(),
+    services: [],
+    postingsByStem: new Map(),
+    postingsByKind: new Map(),
+    postingsByConcept: new Map(),
+    providersByStem: new Map(),
+    phrasesByStem: new Map(),
+    vocabularyStems: new Set(),
+  };
+  for (const word of [...GENERIC_WORDS, ...MODIFIER_WORDS]) addVocabularyWord(index, word);
+  const concepts = [...BUILT_IN_CONCEPTS, ...source.terms.map(parseSearchTerm)];
+  await processInBatches(concepts, (concept) => addConcept(index, concept));
+  await processInBatches(source.services, (service) => addService(index, service));
+  await processInBatches(source.providers, (provider) => addProvider(index, provider));
+  return index;
+}
