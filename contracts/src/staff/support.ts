@@ -3,7 +3,7 @@ import { messageInput, supportMessageSchema } from '../api/support';
 import { defineEndpoint, emptyResponse, wrapItem, wrapPage } from '../endpoint';
 import { idField, pageQuery, timestampField } from '../fields';
 
-export const threadStatusSchema = z.enum(['waiting', 'answered']);
+const threadStatusSchema = z.enum(['waiting', 'answered']);
 
 const threadSummarySchema = z.object({
   memberId: idField,
