@@ -8,6 +8,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     readonly fields: FieldErrors = {},
+    readonly serverMessage = '',
   ) {
     super(`API call failed with code ${code}`);
   }

@@ -60,7 +60,8 @@ async function convertToApiError({ code, response }: AxiosError): Promise<ApiErr
   const data = response?.data;
   const isJsonBlob = data instanceof Blob && data.type.startsWith('application/json');
   const body = (isJsonBlob ? JSON.parse(await data.text()) : data) as Partial<ErrorResponse> | undefined;
-  return body?.error?.code ? new ApiError(body.error.code, body.error.fields) : new ApiError('unreachable');
+  const error = body?.error;
+  return error?.code ? new ApiError(error.code, error.fields, error.message) : new ApiError('unreachable');
 }
 
 async function sendRequest<Data>(request: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
@@ -82,7 +83,10 @@ export async function callApi<E extends Endpoint>(
 }
 
 /** Calls a file endpoint. The file takes its name from Content-Disposition. */
-export async function fetchFile<E extends Endpoint>(endpoint: E, input: EndpointInput<E>): Promise<File> {
+export async function fetchFile<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E> & UploadInput,
+): Promise<File> {
   const response = await sendRequest<Blob>({ ...buildRequest(endpoint, input), responseType: 'blob' });
   const fileName = /filename="?([^";]+)/.exec(String(response.headers['content-disposition']))?.[1];
   return new File([response.data], fileName ?? 'buriti', { type: response.data.type });

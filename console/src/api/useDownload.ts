@@ -2,7 +2,7 @@ import type { Endpoint, EndpointInput } from '@buriti/contracts/endpoint';
 import { useMutation } from '@tanstack/react-query';
 import { toast } from 'sonner';
 import { useErrorMessage } from '../hooks/useErrorMessage';
-import { fetchFile } from './client';
+import { fetchFile, type UploadInput } from './client';
 
 const OBJECT_URL_TTL_MS = 60_000;
 
@@ -18,7 +18,7 @@ function saveFile(file: File): void {
 export function useDownload<E extends Endpoint>(endpoint: E) {
   const getErrorMessage = useErrorMessage();
   return useMutation({
-    mutationFn: async (input: EndpointInput<E>) => saveFile(await fetchFile(endpoint, input)),
+    mutationFn: async (input: EndpointInput<E> & UploadInput) => saveFile(await fetchFile(endpoint, input)),
     onError: (error) => toast.error(getErrorMessage(error)),
   });
 }

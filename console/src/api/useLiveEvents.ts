@@ -32,6 +32,8 @@ export function useLiveEvents(): void {
     source.onerror = () => {
       // EventSource reconnects by itself, except after an HTTP error status.
       if (source.readyState !== EventSource.CLOSED) return;
+      // It does not expose that status, which may be 401.
+      void refetchQueries({ topic: 'sessions' });
       reconnectTimer = window.setTimeout(() => setReconnectCount(reconnectCount + 1), RECONNECT_DELAY_MS);
     };
     return () => {

@@ -5,7 +5,6 @@ import { catalogueRoutes } from '../features/catalogue/routes';
 import { dashboardRoutes } from '../features/dashboard/routes';
 import { employerRoutes } from '../features/employers/routes';
 import { financeRoutes } from '../features/finance/routes';
-import { importRoutes } from '../features/imports/routes';
 import { memberRoutes } from '../features/members/routes';
 import { receptionRoutes } from '../features/reception/routes';
 import { referralRoutes } from '../features/referrals/routes';
@@ -22,7 +21,6 @@ export const featureRoutes = [
   ...agendaRoutes,
   ...catalogueRoutes,
   ...employerRoutes,
-  ...importRoutes,
   ...financeRoutes,
   ...teamRoutes,
   ...auditRoutes,

@@ -25,7 +25,7 @@ export class StaffConsole {
 
   /** Fills in the sign-in page. Calls `readCode` once the code field is shown. */
   async signIn(email: string, readCode: () => string | Promise<string>): Promise<void> {
-    await this.page.getByLabel('E-mail').fill(email);
+    await this.page.getByLabel('E-mail', { exact: true }).fill(email);
     await this.page.getByRole('button', { name: 'Enviar código', exact: true }).click();
     const codeInput = this.page.getByLabel('Código de 6 dígitos');
     await codeInput.waitFor();

@@ -23,4 +23,9 @@ export const catalogueRoutes: FeatureRoute[] = [
     roles: ['admin'],
     loadPage: async () => (await import('./pages/PartnersPage')).PartnersPage,
   },
+  {
+    path: '/catalogue/vocabulary',
+    roles: ['admin'],
+    loadPage: async () => (await import('./pages/VocabularyPage')).VocabularyPage,
+  },
 ];

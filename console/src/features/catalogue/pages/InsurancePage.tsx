@@ -17,6 +17,7 @@ import { StatusBadge } from '../../../components/ui/StatusBadge';
 import { useFormat } from '../../../hooks/useFormat';
 import { useListEmptyState } from '../../../hooks/useListEmptyState';
 import { useUrlFilters } from '../../../hooks/useUrlFilters';
+import { ImportButton } from '../../imports/components/ImportButton';
 import { CatalogueHeader } from '../components/CatalogueHeader';
 import { EditRemoveActions } from '../components/EditRemoveActions';
 import { SurgeryTypeDialog } from '../components/SurgeryTypeDialog';
@@ -72,6 +73,7 @@ export function InsurancePage() {
         subtitle={t('catalogue.insurance.subtitle', { coverage: formatMoney(INSURANCE_COVERAGE_CENTS) })}
         actions={
           <>
+            <ImportButton kind="insurance" />
             <Button icon={Plus} onClick={() => setDialog({})}>
               {t('catalogue.insurance.add')}
             </Button>

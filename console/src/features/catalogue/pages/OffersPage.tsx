@@ -14,6 +14,7 @@ import { DataTable } from '../../../components/table/DataTable';
 import { Button } from '../../../components/ui/Button';
 import { useListEmptyState } from '../../../hooks/useListEmptyState';
 import { useUrlFilters } from '../../../hooks/useUrlFilters';
+import { ImportButton } from '../../imports/components/ImportButton';
 import { CatalogueHeader } from '../components/CatalogueHeader';
 import { OfferDialog } from '../components/OfferDialog';
 import { useCategoryOptions } from '../hooks/useCategoryOptions';
@@ -45,6 +46,8 @@ export function OffersPage() {
         subtitle={t('catalogue.offers.subtitle')}
         actions={
           <>
+            <ImportButton kind="catalogue" />
+            <ImportButton kind="slots" />
             <Button icon={Plus} onClick={() => setDialog({})}>
               {t('catalogue.offers.add')}
             </Button>
