@@ -1,6 +1,15 @@
 import { stemWord, tokenizeText } from '../text/tokenize';
 import { GENERIC_WORDS, MODIFIER_WORDS } from '../text/wordLists';
-import { BODY_PART_CONCEPTS, SERVICE_CONCEPTS } from '../vocabulary';
+import { AESTHETICS } from '../vocabulary/aesthetics';
+import { BODY_PARTS } from '../vocabulary/bodyParts';
+import { COMPLAINTS } from '../vocabulary/complaints';
+import { DENTAL } from '../vocabulary/dental';
+import { IMAGING_EXAMS } from '../vocabulary/imagingExams';
+import { LAB_EXAMS } from '../vocabulary/labExams';
+import { PROCEDURES } from '../vocabulary/procedures';
+import { SPECIALTIES } from '../vocabulary/specialties';
+import { SURGERIES } from '../vocabulary/surgeries';
+import { THERAPIES } from '../vocabulary/therapies';
 import type { ConceptDefinition } from '../vocabulary/concept';
 import { SERVICE_KINDS, type ServiceKind } from '../vocabulary/serviceKinds';
 
@@ -36,8 +45,10 @@ const kindConcepts = SERVICE_KINDS.map((kind) => ({ ...parseConcept({ aliases: k
 
 export const BUILT_IN_CONCEPTS: Concept[] = [
   ...kindConcepts,
-  ...SERVICE_CONCEPTS.map(parseConcept),
-  ...BODY_PART_CONCEPTS.map((definition) => ({ ...parseConcept(definition), isBodyPart: true })),
+  ...[SPECIALTIES, COMPLAINTS, LAB_EXAMS, IMAGING_EXAMS, PROCEDURES, SURGERIES, DENTAL, THERAPIES, AESTHETICS]
+    .flat()
+    .map(parseConcept),
+  ...BODY_PARTS.map((definition) => ({ ...parseConcept(definition), isBodyPart: true })),
 ];
 
 export const GENERIC_STEMS = new Set(GENERIC_WORDS.map(stemWord));

@@ -8,6 +8,7 @@ import {
 } from '../indexing/postings';
 import type { SearchIndex } from '../indexing/searchIndex';
 import type { Concept } from '../indexing/vocabulary';
+import { countBits } from '../text/spelling';
 import type { QueryWord } from './parseQuery';
 
 /** The services that some words of the query match, literally or as a vocabulary phrase. */
@@ -90,8 +91,9 @@ function getServiceFlags(groups: WordGroup[], serviceIndex: number): number | un
     if (role === 'required') {
       if (wordFlags === 0) return undefined;
       serviceFlags = combineFlags(serviceFlags, wordFlags);
-    } else if (role === 'modifier' && wordFlags === 0) {
-      serviceFlags &= ~MODIFIERS;
+    } else if (wordFlags === 0) {
+      if (role === 'modifier') serviceFlags &= ~MODIFIERS;
+      if (matches.some((match) => countBits(match.wordMask) > 1)) serviceFlags &= ~IN_CONTEXT;
     }
   }
   return serviceFlags;
