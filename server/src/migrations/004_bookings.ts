@@ -43,9 +43,11 @@ export async function up(db: Knex): Promise<void> {
     create index bookings_member_index on bookings (member_id, created_at, id);
     create index bookings_slot_index on bookings (slot_id);
     create index bookings_dependant_index on bookings (dependant_id) where dependant_id is not null;
-    create index bookings_hold_index on bookings (slot_id, hold_expires_at) where status = 'pending_payment';
+    -- Both are often empty when analyzed. Distinct predicates keep the planner from scanning the wrong one.
+    create index bookings_hold_index on bookings (slot_id, hold_expires_at)
+      where status = 'pending_payment' and slot_id is not null;
     create index bookings_member_hold_index on bookings (member_id, hold_expires_at)
-      where status = 'pending_payment';
+      where status = 'pending_payment' and member_id is not null;
     create index bookings_anonymization_index on bookings (id) where member_id is null and anonymized_at is null;
     create index bookings_deleted_patient_index on bookings (id)
       where patient_name is not null and (member_id is null or (patient_type = 'dependant' and dependant_id is null));

@@ -65,7 +65,7 @@ export async function releaseDeclinedHold(trx: Knex.Transaction, booking: Bookin
 const failExpiredHolds = `
   update bookings set status = 'payment_failed', failure_reason = 'hold_expired'
   where id = any(array(
-    select id from bookings where ${buildExpiredHoldSql('bookings')}
+    select id from bookings where member_id is not null and ${buildExpiredHoldSql('bookings')}
     limit ${EXPIRY_BATCH_SIZE} for no key update skip locked
   ))
   returning *`;

@@ -11,6 +11,7 @@ interface LockTargets {
 
 // PostgreSQL evaluates these subqueries from left to right. FOR NO KEY UPDATE, unlike FOR UPDATE, does not
 // block the foreign key checks of other transactions, which would take locks outside this order.
+// The subselects hide the array lengths from the planner, which would otherwise plan every call anew.
 const acquireLocks = defineStatement<
   { memberId: string | null; slotIds: string[]; bookingIds: string[] },
   { member_id: string | null }
@@ -18,9 +19,9 @@ const acquireLocks = defineStatement<
   'acquire_booking_locks',
   `select
      (select id from members where id = :memberId for no key update) as member_id,
-     (select count(*) from unnest(cast(:slotIds as uuid[])) as targets (id),
+     (select count(*) from unnest((select cast(:slotIds as uuid[]))) as targets (id),
         lateral (select from slots where slots.id = targets.id for no key update) locked) as slot_count,
-     (select count(*) from unnest(cast(:bookingIds as uuid[])) as targets (id),
+     (select count(*) from unnest((select cast(:bookingIds as uuid[]))) as targets (id),
         lateral (select from bookings where bookings.id = targets.id for no key update) locked) as booking_count`,
 );
 

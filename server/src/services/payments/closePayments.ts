@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 import type { PaymentRow } from '../../db/tables/bookings';
 import { defineJob, enqueueJob } from '../../jobs/queue';
+import { GATEWAY_JOB_PRIORITY } from './gatewayJobs';
 
 export const CLOSE_CHECKOUT_JOB = defineJob<{ paymentId: string }>('close_checkout');
 
@@ -16,5 +17,7 @@ export async function closePayments(trx: Knex.Transaction, bookingIds: string[],
     .where({ closed_at: null, approved_at: null })
     .update({ closed_at: now })
     .returning('id');
-  for (const { id } of payments) await enqueueJob(trx, CLOSE_CHECKOUT_JOB, { paymentId: id });
+  for (const { id } of payments) {
+    await enqueueJob(trx, CLOSE_CHECKOUT_JOB, { paymentId: id }, { priority: GATEWAY_JOB_PRIORITY });
+  }
 }

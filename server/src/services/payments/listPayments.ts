@@ -23,7 +23,7 @@ export function listPayments(
       { column: 'refunds.created_at', order: 'desc' },
     ])
     .first('refunds.status');
-  const query = db('payments')
+  const query = db({ payments: 'payments' })
     .join('bookings', 'bookings.id', 'payments.booking_id')
     .where('bookings.member_id', memberId)
     .where('payments.abandoned', false)

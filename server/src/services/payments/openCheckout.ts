@@ -1,6 +1,7 @@
 import { paymentApi } from '@buriti/contracts/api/payments';
 import type { Context } from '../../context';
 import type { PaymentRow } from '../../db/tables/bookings';
+import { AppError } from '../../errors';
 import { requireGateway } from '../../integrations/paymentGateway';
 
 /**
@@ -18,6 +19,12 @@ export async function openCheckout(
     expiresAt: payment.expires_at,
     returnUrl: context.settings.PUBLIC_URL + paymentApi.showReturnPage.path,
   });
-  await context.db('payments').where({ id: payment.id, provider_ref: null }).update({ provider_ref: ref });
-  return { payment: { ...payment, provider_ref: ref }, url };
+  const [row] = await context
+    .db('payments')
+    .where({ id: payment.id })
+    .update({ provider_ref: context.db.raw('coalesce(provider_ref, ?)', [ref]) })
+    .returning('*');
+  // Money paid at the URL of a checkout that is not stored could never be found.
+  if (row?.provider_ref !== ref) throw new AppError('gateway_unavailable');
+  return { payment: row, url };
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { PaymentRow } from '../../db/tables/bookings';
 import { attemptGatewayOperation, requireGateway } from '../../integrations/paymentGateway';
 import { defineJob, enqueueJob } from '../../jobs/queue';
-import { getNextPollTime } from './backoff';
+import { GATEWAY_JOB_PRIORITY, getNextPollTime } from './gatewayJobs';
 import { isPaymentOpen } from './closePayments';
 import { openCheckout } from './openCheckout';
 import { settlePayment } from './settlePayment';
@@ -25,7 +25,7 @@ export async function schedulePaymentPoll(db: Knex, payment: PaymentRow, now: Da
     db,
     POLL_PAYMENT_JOB,
     { paymentId: payment.id },
-    { runAt, jobKey: `poll_payment:${payment.id}` },
+    { runAt, priority: GATEWAY_JOB_PRIORITY, jobKey: `poll_payment:${payment.id}` },
   );
 }
 

@@ -6,14 +6,19 @@ import { attemptGatewayOperation, requireGateway } from '../../integrations/paym
 import { defineJob, enqueueJob } from '../../jobs/queue';
 import { lockPayment } from '../bookings/locks';
 import { notifyMember, publishBookingChange } from '../bookings/updateBooking';
-import { getNextPollTime } from '../payments/backoff';
+import { GATEWAY_JOB_PRIORITY, getNextPollTime } from '../payments/gatewayJobs';
 
 const MAX_POLL_DELAY_MS = milliseconds({ hours: 1 });
 
 export const PROCESS_REFUND_JOB = defineJob<{ refundId: string }>('process_refund');
 
 export async function scheduleRefund(db: Knex, refundId: string, runAt?: Date): Promise<void> {
-  await enqueueJob(db, PROCESS_REFUND_JOB, { refundId }, { runAt, jobKey: `process_refund:${refundId}` });
+  await enqueueJob(
+    db,
+    PROCESS_REFUND_JOB,
+    { refundId },
+    { runAt, priority: GATEWAY_JOB_PRIORITY, jobKey: `process_refund:${refundId}` },
+  );
 }
 
 async function recordOutcome(
