@@ -6,8 +6,6 @@ export const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       'O Buriti usa sua localização para mostrar as opções mais próximas. Ela não fica salva.',
     NSCalendarsUsageDescription: 'O Buriti adiciona o atendimento à sua agenda quando você pede.',
-    NSCalendarsWriteOnlyAccessUsageDescription:
-      'O Buriti adiciona o atendimento à sua agenda quando você pede.',
   },
   en: {
     NSCameraUsageDescription: 'Buriti uses the camera so that you can photograph your referral.',
@@ -15,7 +13,6 @@ export const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       'Buriti uses your location to show the nearest options. It is not saved.',
     NSCalendarsUsageDescription: 'Buriti adds a visit to your calendar when you ask it to.',
-    NSCalendarsWriteOnlyAccessUsageDescription: 'Buriti adds a visit to your calendar when you ask it to.',
   },
 };
 

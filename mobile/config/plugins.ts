@@ -6,7 +6,11 @@ export function listPlugins(environment: BuildEnvironment): ExpoConfig['plugins'
   // `false` removes the usage description that a plugin adds by default.
   const plugins: ExpoConfig['plugins'] = [
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
-    ['expo-calendar', { writeOnlyAccess: true, remindersPermission: false }],
+    // The system's add-event screen needs a permission only before iOS 17.
+    [
+      'expo-calendar',
+      { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },
+    ],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
     [

@@ -90,6 +90,8 @@ export function createApiClient({ baseUrl, token, device, onUnauthorized }: ApiC
 
     recordServerTime(Number(response.headers[SERVER_TIME_HEADER.toLowerCase()]));
     if (response.status >= 400) throw createFailure(endpoint, response.status, response.data);
+    // axios returns a body that is not valid JSON, such as a truncated one, as a string.
+    if (typeof response.data !== 'object') throw new ApiError('network');
     return response.data;
   }
 

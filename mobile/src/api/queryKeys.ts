@@ -13,6 +13,8 @@ export const queryKeys = {
   financing: ['financing'],
   bookings: ['bookings'],
   payments: ['payments'],
+  paymentStatus: ['paymentStatus'],
+  notificationPermission: ['notificationPermission'],
   savings: ['savings'],
   referrals: ['referrals'],
   analystQueue: ['analystQueue'],

@@ -7,8 +7,8 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 const DATE_FORMATS = {
-  'pt-BR': { locale: ptBR, weekday: 'EEEEEE', day: 'EEEEEE., d MMM.', short: 'd MMM.', full: 'dd/MM/yyyy' },
-  en: { locale: enUS, weekday: 'EEE', day: 'EEE, d MMM', short: 'd MMM', full: 'd MMM yyyy' },
+  'pt-BR': { locale: ptBR, weekdaySuffix: '.', short: 'd MMM.', full: 'dd/MM/yyyy' },
+  en: { locale: enUS, weekdaySuffix: '', short: 'd MMM', full: 'd MMM yyyy' },
 };
 
 /** Minutes east of UTC in the offset of an ISO 8601 timestamp. `Z` gives 0. */
@@ -22,11 +22,14 @@ function parseOffsetMinutes(timestamp: string): number {
  * the text itself. The others convert to the device's time zone.
  */
 export function createFormatters(language: Language, t: TFunction) {
-  const { locale, ...patterns } = DATE_FORMATS[language];
+  const { locale, weekdaySuffix, ...patterns } = DATE_FORMATS[language];
   const formatPattern = (value: string, pattern: string) => format(parseISO(value), pattern, { locale });
   const formatVisitDate = (timestamp: string, pattern: string) =>
     formatPattern(timestamp.slice(0, 10), pattern);
-  const formatVisitDay = (timestamp: string) => formatVisitDate(timestamp, patterns.day);
+  // date-fns's own three-letter form drops the accent of "sáb".
+  const formatWeekday = (timestamp: string) => formatVisitDate(timestamp, 'EEEE').slice(0, 3);
+  const formatVisitDay = (timestamp: string) =>
+    `${formatWeekday(timestamp)}${weekdaySuffix}, ${formatVisitDate(timestamp, patterns.short)}`;
   const formatVisitTime = (timestamp: string) => timestamp.slice(11, 16);
 
   /** Null when the device has the same offset as the provider at that instant. */
