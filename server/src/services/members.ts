@@ -4,6 +4,7 @@ import type { DatabaseContext } from '../context';
 import { defineStatement } from '../db/statement';
 import type { MemberRow } from '../db/tables/accounts';
 import { AppError } from '../errors';
+import { renamePatient } from './bookings/patients';
 import { publishEvent } from './events/publishEvent';
 
 export type MemberDetailRow = MemberRow & { employer_name: string; active: boolean };
@@ -27,6 +28,9 @@ export async function getMember({ db }: DatabaseContext, memberId: string): Prom
 async function updateMember(context: DatabaseContext, memberId: string, changes: Knex.DbRecord<MemberRow>) {
   await context.db.transaction(async (trx) => {
     await trx('members').where({ id: memberId }).update(changes);
+    if (typeof changes.name === 'string') {
+      await renamePatient(trx, context.clock, { memberId, dependantId: null, name: changes.name });
+    }
     await publishEvent(trx, `member:${memberId}`, 'account');
   });
   return getMember(context, memberId);
