@@ -7,7 +7,7 @@ export const personalEmailInput = z.object({ email: emailField });
 export const emailVerificationInput = personalEmailInput.extend({ code: codeField });
 export type EmailVerificationInput = z.infer<typeof emailVerificationInput>;
 
-export const sessionSchema = z.object({
+const sessionSchema = z.object({
   id: idField,
   deviceName: z.string().nullable(),
   /** Whether this is the session that made the request. */
@@ -90,6 +90,12 @@ export const accountApi = {
     path: '/me/savings',
     summary: "Total the family's paid, unrefunded bookings against private prices",
     response: wrapItem(savingsSchema),
+  }),
+  exportData: defineEndpoint({
+    method: 'get',
+    path: '/me/export',
+    summary: 'Download everything held about the member as JSON, referral files included',
+    response: 'file',
   }),
   previewDeletion: defineEndpoint({
     method: 'get',

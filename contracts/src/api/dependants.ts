@@ -12,7 +12,7 @@ import {
   timestampField,
 } from '../fields';
 
-export const dependantSchema = z.object({
+const dependantSchema = z.object({
   id: idField,
   memberId: idField,
   name: z.string(),

@@ -1,5 +1,4 @@
 import type { accountApi } from '@buriti/contracts/api/account';
-import type { dataExportApi } from '@buriti/contracts/api/dataExport';
 import { mapPage } from '../db/pagination';
 import { requireFound } from '../errors';
 import * as deletion from '../services/account/deleteAccount';
@@ -13,7 +12,7 @@ import { serializeMember } from '../transformers/member';
 import { serializeSession, serializeSignInAlert } from '../transformers/memberSession';
 import type { MemberController } from './controller';
 
-type Api = typeof accountApi & typeof dataExportApi;
+type Api = typeof accountApi;
 
 export const requestEmailCode: MemberController<Api['requestEmailCode']> = async ({
   context,
@@ -61,7 +60,8 @@ export const getSavings: MemberController<Api['getSavings']> = async ({ context,
 });
 
 export const exportData: MemberController<Api['exportData']> = async ({ context, actor }) => ({
-  data: await dataExport.exportData(context, actor),
+  contentType: 'application/json',
+  content: await dataExport.exportData(context, actor),
 });
 
 export const previewDeletion: MemberController<Api['previewDeletion']> = async ({ context, actor }) => ({

@@ -1,5 +1,4 @@
 import { accountApi as api } from '@buriti/contracts/api/account';
-import { dataExportApi } from '@buriti/contracts/api/dataExport';
 import { deletionPageApi } from '@buriti/contracts/api/deletionPage';
 import * as controller from '../controllers/account';
 import * as deletionPage from '../controllers/deletionPage';
@@ -14,7 +13,7 @@ export const accountRoutes = [
   defineRoute(api.getSignInAlert, SIGNED_IN, controller.getSignInAlert),
   defineRoute(api.dismissSignInAlert, SIGNED_IN, controller.dismissSignInAlert),
   defineRoute(api.getSavings, MEMBER, controller.getSavings),
-  defineRoute(dataExportApi.exportData, MEMBER, controller.exportData),
+  defineRoute(api.exportData, MEMBER, controller.exportData),
   defineRoute(api.previewDeletion, SIGNED_IN, controller.previewDeletion),
   defineRoute(api.deleteAccount, SIGNED_IN, controller.deleteAccount),
 

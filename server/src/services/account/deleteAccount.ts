@@ -3,6 +3,7 @@ import { removeMemberJobs } from '../../jobs/memberJobs';
 import { deleteCode } from '../auth/oneTimeCodes';
 import { closeMemberBookings } from '../bookings/accountClosure';
 import { publishEvent } from '../events/publishEvent';
+import { deleteMemberReferrals } from '../referrals/accountData';
 import { lockOwnAccount } from './lockAccount';
 
 /**
@@ -13,6 +14,7 @@ export async function deleteAccount(context: Context, memberId: string): Promise
   await context.db.transaction(async (trx) => {
     const { cpf, employer_id } = await lockOwnAccount(trx, memberId);
     await closeMemberBookings(trx, context.clock, memberId);
+    await deleteMemberReferrals(trx, memberId);
 
     await deleteCode(context, trx, { purpose: 'member_sign_in', subject: cpf });
     await deleteCode(context, trx, { purpose: 'account_deletion', subject: cpf });

@@ -1,6 +1,6 @@
-import type { DataExport } from '@buriti/contracts/api/dataExport';
+import { Readable } from 'node:stream';
 import type { Page } from '@buriti/contracts/endpoint';
-import type { DatabaseContext } from '../../context';
+import type { Context, DatabaseContext } from '../../context';
 import type { MemberRow } from '../../db/tables/accounts';
 import { requireFound } from '../../errors';
 import { serializeBooking } from '../../transformers/booking';
@@ -13,6 +13,10 @@ import type { MemberActor } from '../actors';
 import { listBookings } from '../bookings/readBookings';
 import { getMember } from '../members';
 import { listPayments } from '../payments/listPayments';
+import { exportMemberReferrals } from '../referrals/accountData';
+import { readMemberFile } from '../referrals/readFile';
+
+type MemberRecords = Awaited<ReturnType<typeof collectRecords>>;
 
 async function fetchAllPages<Row>(fetchPage: (cursor: string | undefined) => Promise<Page<Row>>) {
   const rows: Row[] = [];
@@ -43,6 +47,7 @@ async function exportBookings(context: DatabaseContext, memberId: string) {
     .map((booking) => ({ ...booking, cancelReason: cancelReasons.get(booking.id) ?? null }));
 }
 
+/** Says when staff read or changed the member's records, and not who. */
 async function exportAuditEntries({ db }: DatabaseContext, memberId: string) {
   const rows = await db('audit_log').where({ member_id: memberId }).orderBy('id');
   return rows.map((row) => ({
@@ -52,7 +57,7 @@ async function exportAuditEntries({ db }: DatabaseContext, memberId: string) {
   }));
 }
 
-export async function exportData(context: DatabaseContext, actor: MemberActor): Promise<DataExport> {
+async function collectRecords(context: DatabaseContext, actor: MemberActor) {
   const { db, clock } = context;
   const owner = { member_id: actor.id };
   const member = await getMember(context, actor.id);
@@ -69,7 +74,27 @@ export async function exportData(context: DatabaseContext, actor: MemberActor): 
     dependants: dependants.map(serializeDependant),
     bookings: await exportBookings(context, actor.id),
     payments: payments.map(serializePaymentHistoryItem),
+    referrals: await exportMemberReferrals(context, actor.id),
     supportMessages: messages.map(serializeMessage),
     auditEntries: await exportAuditEntries(context, actor.id),
   };
+}
+
+async function* generateJsonChunks(context: Context, records: MemberRecords): AsyncGenerator<string> {
+  const locators = records.referrals.flatMap(({ id, files }) =>
+    files.map((file) => ({ id, fileId: file.id })),
+  );
+  yield `{"data":${JSON.stringify(records, null, 2)},"referralFiles":[`;
+  for (const [index, locator] of locators.entries()) {
+    const { content, fileName } = await readMemberFile(context, records.member.id, locator);
+    if (index > 0) yield ',';
+    yield JSON.stringify({ id: locator.fileId, fileName, base64: content.toString('base64') });
+  }
+  yield ']}';
+}
+
+/** Streams `{ data, referralFiles }`, reading files one at a time so that memory use does not grow with them. */
+export async function exportData(context: Context, actor: MemberActor): Promise<Readable> {
+  const records = await collectRecords(context, actor);
+  return Readable.from(generateJsonChunks(context, records), { objectMode: false });
 }

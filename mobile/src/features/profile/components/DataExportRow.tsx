@@ -1,4 +1,4 @@
-import { dataExportApi } from '@buriti/contracts/api/dataExport';
+import { accountApi } from '@buriti/contracts/api/account';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
@@ -20,7 +20,7 @@ export function DataExportRow() {
   } = useMutation({
     mutationFn: () =>
       sharing.shareDownload({
-        target: api.getRequestTarget(dataExportApi.exportData),
+        target: api.getRequestTarget(accountApi.exportData),
         fileName: t('profile.export.fileName'),
         mimeType: 'application/json',
       }),

@@ -8,6 +8,7 @@ import { Text } from '../../../components/ui/Text';
 import { useMember } from '../../../hooks/useMember';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useSettings } from '../../../providers/environment';
+import { RemindersRow } from '../../reminders/components/RemindersRow';
 import { DataExportRow } from '../components/DataExportRow';
 import { InactiveMemberNotice } from '../components/InactiveMemberNotice';
 import { LanguageRow } from '../components/LanguageRow';
@@ -78,6 +79,7 @@ export function ProfileScreen() {
       <SectionHeader title={t('profile.sections.preferences')} />
       <Card>
         <LanguageRow />
+        <RemindersRow />
       </Card>
 
       <SectionHeader title={t('profile.sections.about')} />
