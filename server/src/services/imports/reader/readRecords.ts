@@ -1,0 +1,64 @@
+import { setImmediate } from 'node:timers/promises';
+import { MAX_IMPORT_ROWS } from '@buriti/contracts/staff/importColumns';
+import type { Refusal } from '@buriti/contracts/staff/imports';
+import { isBlankCell, type Cell } from '../cells/cell';
+import { FileError, RowError } from '../importErrors';
+import type { ImportFile } from './openFile';
+import { RowReader } from './rowReader';
+import { hasShiftedColumns, isFooterRow } from './rowShape';
+import type { SourceRow } from './table';
+
+type RowResult<Values> =
+  | { status: 'parsed'; line: number; values: Values }
+  | { status: 'refused'; refusal: Refusal; cells: Cell[] }
+  | { status: 'skipped' };
+
+/** Parses the rows below the header, in batches, and yields to the event loop between batches. */
+export async function* readRecords<Values>(
+  file: ImportFile,
+  parseRow: (row: RowReader) => Values,
+): AsyncGenerator<RowResult<Values>[]> {
+  const titleRows = new Set<string>();
+  let header = file.header;
+  let dataRowCount = 0;
+
+  function classifyFailedRow({ line, cells }: SourceRow, error: RowError): RowResult<Values> {
+    // Paged reports repeat their title and header, and joined files may order the columns differently.
+    const repeatedHeader = file.matchHeader(cells);
+    if (repeatedHeader.missingColumns.length === 0) {
+      header = repeatedHeader;
+      return { status: 'skipped' };
+    }
+    if (titleRows.has(cells.join()) || isFooterRow(cells)) return { status: 'skipped' };
+    return {
+      status: 'refused',
+      cells,
+      refusal: { line, column: error.column, cause: error.code, value: error.value },
+    };
+  }
+
+  function readRow(row: SourceRow): RowResult<Values> {
+    try {
+      if (row.hasQuoteError) throw new RowError('unclosed_quote');
+      if (hasShiftedColumns(row.cells, header.width, file.table.delimiter))
+        throw new RowError('shifted_columns');
+      return { status: 'parsed', line: row.line, values: parseRow(new RowReader(header, row.cells)) };
+    } catch (error) {
+      if (error instanceof RowError) return classifyFailedRow(row, error);
+      throw error;
+    }
+  }
+
+  for (const batch of file.table.readBatches()) {
+    const results: RowResult<Values>[] = [];
+    for (const row of batch) {
+      if (row.line <= file.headerLine) titleRows.add(row.cells.join());
+      else if (!row.cells.every(isBlankCell)) results.push(readRow(row));
+    }
+    dataRowCount += results.filter(({ status }) => status !== 'skipped').length;
+    if (dataRowCount > MAX_IMPORT_ROWS) throw new FileError('too_many_rows', String(MAX_IMPORT_ROWS));
+    yield results;
+    await setImmediate();
+  }
+  if (dataRowCount === 0) throw new FileError('no_rows');
+}
