@@ -24,7 +24,7 @@ function queryFile(db: Knex, { id, fileId }: FileLocator) {
     .join('referrals', 'referrals.id', 'referral_files.referral_id')
     .where('referral_files.id', fileId)
     .where('referrals.id', id)
-    .first<OwnedFile | undefined>('referral_files.*', 'referrals.member_id');
+    .select('referral_files.*', 'referrals.member_id');
 }
 
 async function readContent(
@@ -53,7 +53,9 @@ export async function readMemberFile(
   memberId: string,
   request: FileRequest,
 ): Promise<FileContent> {
-  const file = requireFound(await queryFile(db, request).where('referrals.member_id', memberId));
+  const file = requireFound(
+    await queryFile(db, request).where('referrals.member_id', memberId).first<OwnedFile | undefined>(),
+  );
   return readContent(storage, file, request);
 }
 
@@ -62,7 +64,11 @@ export async function readFileAsAnalyst(
   analyst: Analyst,
   request: FileRequest,
 ): Promise<FileContent> {
-  const file = requireFound(await queryFile(db, request).whereRaw('submission_number <= submission_count'));
+  const file = requireFound(
+    await queryFile(db, request)
+      .whereRaw('submission_number <= submission_count')
+      .first<OwnedFile | undefined>(),
+  );
   const content = await readContent(storage, file, request);
   await recordAudit(db, clock, {
     actor: analyst,
