@@ -48,7 +48,7 @@ it('serves a PDF as an uncacheable attachment', async () => {
   const response = await owner.api.sendRequest(referralApi.getFile, { params });
   expect(Object.fromEntries(response.headers)).toMatchObject({
     'content-type': 'application/pdf',
-    'content-disposition': `attachment; filename="${params.fileId}.pdf"`,
+    'content-disposition': `attachment; filename=${params.fileId}.pdf`,
     'cache-control': 'no-store',
   });
   expect(Buffer.from(await response.arrayBuffer()).equals(pdf)).toBe(true);
