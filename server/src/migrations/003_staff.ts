@@ -34,7 +34,7 @@ export async function up(db: Knex): Promise<void> {
       details jsonb not null,
       created_at timestamptz(3) not null
     );
-    create index audit_log_actor_index on audit_log (actor_id, id);
-    create index audit_log_member_index on audit_log (member_id, id) where member_id is not null;
+    create index audit_log_actor_index on audit_log (actor_id, created_at, id);
+    create index audit_log_member_index on audit_log (member_id, created_at, id) where member_id is not null;
   `);
 }
