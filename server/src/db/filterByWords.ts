@@ -3,7 +3,8 @@ import type { Knex } from 'knex';
 
 /**
  * Keeps the rows of `query` whose `expression` contains every word of `searchText`, ignoring letter case and
- * accents. `expression` is SQL, and must not hold user input.
+ * accents. A word of one or two characters must start a word.
+ * `expression` is SQL, and must not hold user input.
  */
 export function filterByWords(query: Knex.QueryBuilder, expression: string, searchText = ''): void {
   for (const word of new Set(normalizeText(searchText).split(' ').filter(Boolean))) {

@@ -13,12 +13,14 @@ export async function up(db: Knex): Promise<void> {
 
     create function normalize_list_text(value text) returns text
       language sql immutable parallel safe cost 500
-      return lower(unaccent('unaccent', value));
+      return ' ' || lower(unaccent('unaccent', value));
 
+    -- A word shorter than a trigram matches only the start of a word, which an index can still find.
     -- Escapes after normalizing, because unaccent turns some characters into LIKE wildcards.
     create function build_contains_pattern(word text) returns text
       language sql immutable parallel safe
-      return '%' || regexp_replace(normalize_list_text(word), '[\\%_]', '\\\&', 'g') || '%';
+      return case when length(word) < 3 then '% ' else '%' end
+        || regexp_replace(ltrim(normalize_list_text(word)), '[\\%_]', '\\\&', 'g') || '%';
 
     create index offers_list_search_index on offers
       using gin (normalize_list_text(name || ' ' || code) gin_trgm_ops);

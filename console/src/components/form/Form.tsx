@@ -10,6 +10,8 @@ export interface FormProps<Values extends FieldValues, Output> {
   className?: string;
   /** Rendered below the failure notice. */
   actions?: ReactNode;
+  /** Classes of the element that holds the failure notice and `actions`. */
+  footerClassName?: string;
   children: ReactNode;
 }
 
@@ -19,6 +21,7 @@ export function Form<Values extends FieldValues, Output>({
   onSubmit,
   className,
   actions,
+  footerClassName,
   children,
 }: FormProps<Values, Output>) {
   const getErrorMessage = useErrorMessage();
@@ -49,8 +52,10 @@ export function Form<Values extends FieldValues, Output>({
   return (
     <form noValidate onSubmit={handleSubmit} className={className ?? 'flex flex-col gap-4'}>
       {children}
-      {submitError !== null && <Notice tone="danger">{getErrorMessage(submitError)}</Notice>}
-      {actions}
+      <div className={footerClassName ?? 'contents'}>
+        {submitError !== null && <Notice tone="danger">{getErrorMessage(submitError)}</Notice>}
+        {actions}
+      </div>
     </form>
   );
 }

@@ -62,7 +62,12 @@ export function FormDialog<Values extends FieldValues, Output>({
 
   return (
     <Dialog title={title} size={size} onClose={requestClose}>
-      <Form form={form} onSubmit={submitAndClose} actions={actions}>
+      <Form
+        form={form}
+        onSubmit={submitAndClose}
+        actions={actions}
+        footerClassName="sticky -bottom-2 -my-2 bg-card pt-1 pb-3 sm:-bottom-6"
+      >
         {children}
       </Form>
       {(isCloseRequested || blocker.state === 'blocked') && (

@@ -21,7 +21,7 @@ export function Dialog({ title, onClose, size = 'md', children }: DialogProps) {
     <HeadlessDialog
       open
       onClose={() => onClose()}
-      className="fixed inset-0 z-40 flex overflow-y-auto bg-slate-900/70 p-2 outline-none sm:p-6"
+      className="fixed inset-0 z-40 flex scroll-pb-24 overflow-y-auto bg-slate-900/70 p-2 outline-none sm:p-6"
     >
       <DialogPanel
         className={clsx(

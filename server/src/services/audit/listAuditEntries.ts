@@ -18,6 +18,7 @@ const selectTargetNames = defineStatement<{ ids: string[]; codes: string[] }, { 
    union all select id::text, name from providers where id = any(:ids)
    union all select id::text, name from employers where id = any(:ids)
    union all select id::text, name from financing_partners where id = any(:ids)
+   union all select id::text, phrase from search_terms where id = any(:ids)
    union all select id::text, email from staff where id = any(:ids)
    union all select code, name from surgery_types where code = any(:codes)`,
 );
@@ -27,6 +28,13 @@ async function fetchTargetNames(db: Knex, entries: AuditEntryRow[]): Promise<Map
   const uuids = targetIds.filter((targetId) => idField.safeParse(targetId).success);
   const rows = await selectTargetNames(db, { ids: uuids, codes: targetIds });
   return new Map(rows.map(({ id, name }) => [id, name]));
+}
+
+/** Runs as a query of its own: with literal ids, the planner can tell a rare actor from a frequent one. */
+function findStaffIds(db: Knex, emailText: string): Promise<string[]> {
+  const query = db('staff').pluck('id');
+  filterByWords(query, 'email', emailText);
+  return query;
 }
 
 export async function listAuditEntries(
@@ -39,7 +47,7 @@ export async function listAuditEntries(
     .where('audit_log.created_at', '>=', start)
     .where('audit_log.created_at', '<', end)
     .select('audit_log.*', 'staff.email as actor_email');
-  filterByWords(query, 'staff.email', filters.actor);
+  if (filters.actor) query.whereRaw('audit_log.actor_id = any(?)', [await findStaffIds(db, filters.actor)]);
   if (filters.action) query.where('audit_log.action', filters.action);
   if (filters.targetType) query.where('audit_log.target_type', filters.targetType);
   if (filters.memberId) query.where('audit_log.member_id', filters.memberId);

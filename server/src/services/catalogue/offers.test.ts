@@ -108,7 +108,7 @@ test.each([
   },
 );
 
-test.each(['densitometria ossea', 'do-77'])('search finds an offer by "%s"', async (q) => {
+test.each(['densitometria ossea', 'do-77', 'de os'])('search finds an offer by "%s"', async (q) => {
   const { id: providerId } = await createProvider(stack);
   const { id } = await createOffer(stack, {
     provider_id: providerId,

@@ -1,4 +1,9 @@
-import { searchTermInput, vocabularyApi, type SearchTerm } from '@buriti/contracts/staff/vocabulary';
+import {
+  MAX_TARGET_COUNT,
+  searchTermInput,
+  vocabularyApi,
+  type SearchTerm,
+} from '@buriti/contracts/staff/vocabulary';
 import { Plus, X } from 'lucide-react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -63,7 +68,13 @@ export function SearchTermDialog({ term, onClose }: SearchTermDialogProps) {
           </div>
         );
       })}
-      <Button variant="ghost" icon={Plus} onClick={() => setTargets([...targets, ''])} className="self-start">
+      <Button
+        variant="ghost"
+        icon={Plus}
+        disabled={targets.length >= MAX_TARGET_COUNT}
+        onClick={() => setTargets([...targets, ''])}
+        className="self-start"
+      >
         {t('vocabulary.addTarget')}
       </Button>
     </FormDialog>
