@@ -81,6 +81,15 @@ describe('Idempotency-Key', () => {
   });
 });
 
+test('a call times out after 20 seconds', async () => {
+  const adapter = jest.fn().mockResolvedValue({ status: 200, data: { data: null }, headers: {} });
+  axios.defaults.adapter = adapter;
+
+  await createClient().client.call(memberApi.getMember, {});
+
+  expect(adapter).toHaveBeenCalledWith(expect.objectContaining({ timeout: 20_000 }));
+});
+
 test('a 401 ends the session', async () => {
   const { server, client, onUnauthorized } = setUpFakeServer();
   server.respond(memberApi.getMember, () => Promise.reject(new ApiError('signed_out')));

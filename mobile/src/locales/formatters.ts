@@ -53,7 +53,7 @@ export function createFormatters(language: Language, t: TFunction) {
     formatVisitTime,
     formatVisitZone,
     formatDateParts: (timestamp: string) => ({
-      weekday: formatVisitDate(timestamp, patterns.weekday),
+      weekday: formatWeekday(timestamp),
       day: formatVisitDate(timestamp, 'd'),
       month: formatVisitDate(timestamp, 'MMM'),
     }),

@@ -26,11 +26,11 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 
-export type ScreenMap<Name extends keyof RootRoutes> = { [Key in Name]: ComponentType<ScreenProps<Key>> };
+type ScreenMap<Name extends keyof RootRoutes> = { [Key in Name]: ComponentType<ScreenProps<Key>> };
 
 /** What a feature adds to the signed-in app. */
 export interface Feature<Routes = object> {
-  screens: Partial<ScreenMap<keyof Routes & keyof RootRoutes>>;
+  screens: ScreenMap<keyof Routes & keyof RootRoutes>;
   /** Mounted beside the navigator while a member is signed in. */
   Background?: ComponentType;
   /** Removes what the feature stores on the device outside the database. Runs when a session ends. */

@@ -21,13 +21,18 @@ export class PhoneApp {
     await this.page.goto(`${this.appUrl}/?${new URLSearchParams({ api: this.apiUrl, ...settings })}`);
   }
 
-  /** Stores a session as activation would, once, so that signing out survives a reload. */
-  async storeSession({ token, id: accountId }: SignedInMember): Promise<void> {
+  /** Ends the app, and leaves the page on its origin, where its storage can be read. */
+  async close(): Promise<void> {
     const blankUrl = `${this.appUrl}/blank`;
     await this.page.route(blankUrl, (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
       times: 1,
     });
     await this.page.goto(blankUrl);
+  }
+
+  /** Stores a session as activation would, once, so that signing out survives a reload. */
+  async storeSession({ token, id: accountId }: SignedInMember): Promise<void> {
+    await this.close();
     await this.page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
       key: SESSION_STORAGE_KEY,
       value: JSON.stringify({ token, accountId }),

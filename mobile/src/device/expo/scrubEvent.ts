@@ -1,4 +1,4 @@
-import type { ErrorEvent, Exception } from '@sentry/react-native';
+import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
 
 const REDACTED = '[redacted]';
 /** The JavaScript engine writes these messages from identifiers in the code, so they hold no user data. */
@@ -10,13 +10,23 @@ const ENGINE_MESSAGES = [
   /^Maximum call stack size exceeded$/,
 ];
 
+/**
+ * Sentry parses a URL on a later line of an error message as a frame with no position, and copies that URL
+ * to frames that have no file name.
+ */
+function scrubFrames(frames: StackFrame[] = []): StackFrame[] {
+  return frames
+    .filter((frame) => frame.lineno !== undefined || frame.instruction_addr !== undefined)
+    .map((frame) => ({ ...frame, filename: frame.filename?.replace(/\?.*/, '') }));
+}
+
 function scrubException({ type, value = '', mechanism, stacktrace }: Exception): Exception {
   const isEngineMessage = ENGINE_MESSAGES.some((pattern) => pattern.test(value));
   return {
     type,
     value: isEngineMessage ? value : REDACTED,
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-    stacktrace,
+    stacktrace: stacktrace && { frames: scrubFrames(stacktrace.frames) },
   };
 }
 
