@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { defineEndpoint, emptyResponse, wrapItem, wrapPage } from '../endpoint';
 import { defineTextField, idField, idParams, pageQuery } from '../fields';
 
-const MAX_TARGET_COUNT = 20;
+export const MAX_TARGET_COUNT = 20;
 
 const phraseField = defineTextField(120).min(1);
 

@@ -8,7 +8,7 @@ import { GENERIC_STEMS, KIND_STEMS, MODIFIER_STEMS } from './vocabulary';
 const QUALIFIER_FLAGS = QUALITY_FLAGS & ~MAIN;
 const PARENTHESES = /\([^)]*\)?/g;
 const ACRONYM = /^\([A-Z][A-Z\d-]+\)$/;
-const SEGMENT_SEPARATOR = /\s[-–—]\s|[:;+]/;
+const SEGMENT_SEPARATOR = /\s[-–—]\s|[:;]/;
 
 const qualifierMarkers = new Set(QUALIFIER_MARKERS);
 
@@ -17,9 +17,13 @@ interface IndexedWord {
   flags: number;
 }
 
-function isCoreWord(word: string): boolean {
+function isSpecificWord(word: string): boolean {
   const stem = stemWord(word);
-  return !GENERIC_STEMS.has(stem) && !MODIFIER_STEMS.has(stem) && !KIND_STEMS.has(stem);
+  return !GENERIC_STEMS.has(stem) && !KIND_STEMS.has(stem);
+}
+
+function isCoreWord(word: string): boolean {
+  return isSpecificWord(word) && !MODIFIER_STEMS.has(stemWord(word));
 }
 
 /**
@@ -33,7 +37,7 @@ function analyzeName(name: string): { words: IndexedWord[]; coreMask: number } {
     let hasHead = false;
     let isInQualifier = false;
     splitText(segment).forEach((word, index, segmentWords) => {
-      isInQualifier ||= coreWordCount > 0 && qualifierMarkers.has(word);
+      isInQualifier ||= qualifierMarkers.has(word) && words.some((previous) => isSpecificWord(previous.word));
       if (isStopWord(word, segmentWords[index - 1])) return;
       let flags = isInQualifier ? QUALIFIER_FLAGS : QUALITY_FLAGS;
       if (!isInQualifier && isCoreWord(word) && coreWordCount < MAX_CORE_WORD_COUNT) {

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { ProviderRow, SearchServiceRow, SearchTermRow } from '../../../db/tables/catalogue';
 import { Dictionary } from '../text/dictionary';
 import { stemWord, tokenizeText } from '../text/tokenize';
-import { GENERIC_WORDS, MODIFIER_WORDS } from '../text/wordLists';
+import { GENERIC_WORDS, MODIFIER_WORDS, PROVIDER_TYPE_WORDS } from '../text/wordLists';
 import type { ServiceKind } from '../vocabulary/serviceKinds';
 import { analyzeService } from './analyzeService';
 import { addPosting, type Postings } from './postings';
@@ -19,11 +19,22 @@ export interface SearchSource {
   terms: Pick<SearchTermRow, 'phrase' | 'targets'>[];
 }
 
-export type IndexedService = Pick<SearchServiceRow, 'id' | 'name' | 'category'> & { coreMask: number };
+export type IndexedService = Pick<SearchServiceRow, 'id' | 'name' | 'category'> & {
+  nameStems: string[];
+  coreMask: number;
+};
 
 export interface IndexedProvider {
   id: string;
   nameStems: string[];
+}
+
+export interface ConceptPostings {
+  /** Services named with one of the concept's terms. */
+  named: Postings;
+  /** Those, with the related and fallback services, or the services of its kind. */
+  all: Postings;
+  unrelated: Set<number>;
 }
 
 /** The words of the catalogue and the vocabulary. It holds no prices, visibility or slots. */
@@ -34,7 +45,7 @@ export interface SearchIndex {
   postingsByStem: Map<string, Postings>;
   postingsByKind: Map<ServiceKind, Postings>;
   /** Filled on the first use of each concept. */
-  postingsByConcept: Map<Concept, Postings>;
+  postingsByConcept: Map<Concept, ConceptPostings>;
   providersByStem: Map<string, Set<IndexedProvider>>;
   /** Each phrase is listed under its longest stem. */
   phrasesByStem: Map<string, { stems: string[]; concept: Concept }[]>;
@@ -54,7 +65,8 @@ function getOrCreateValue<Key, Value>(
 function addService(index: SearchIndex, service: SearchServiceRow): void {
   const { words, coreMask, flagsByKind } = analyzeService(service);
   const serviceIndex = index.services.length;
-  index.services.push({ id: service.id, name: service.name, category: service.category, coreMask });
+  const { id, name, category } = service;
+  index.services.push({ id, name, category, nameStems: tokenizeText(name).map(stemWord), coreMask });
   for (const { word, flags } of words) {
     index.dictionary.addWord(word);
     const postings = getOrCreateValue(index.postingsByStem, stemWord(word), () => new Map());
@@ -108,7 +120,8 @@ export async function buildSearchIndex(source: SearchSource): Promise<SearchInde
     phrasesByStem: new Map(),
     vocabularyStems: new Set(),
   };
-  for (const word of [...GENERIC_WORDS, ...MODIFIER_WORDS]) addVocabularyWord(index, word);
+  for (const word of [...GENERIC_WORDS, ...MODIFIER_WORDS, ...PROVIDER_TYPE_WORDS])
+    addVocabularyWord(index, word);
   const concepts = [...BUILT_IN_CONCEPTS, ...source.terms.map(parseSearchTerm)];
   await processInBatches(concepts, (concept) => addConcept(index, concept));
   await processInBatches(source.services, (service) => addService(index, service));

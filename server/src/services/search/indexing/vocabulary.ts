@@ -19,6 +19,7 @@ export interface Concept {
   aliases: string[][];
   related: string[][];
   fallback: string[][];
+  unrelated: string[][];
   /** A body part is the subject of a service wherever it appears in the name. */
   isBodyPart?: boolean;
   kind?: ServiceKind;
@@ -28,19 +29,30 @@ function tokenizePhrases(phrases: string[]): string[][] {
   return phrases.map(tokenizeText).filter((words) => words.length > 0);
 }
 
-function parseConcept({ terms = '', aliases = '', related = '', fallback = '' }: ConceptDefinition): Concept {
+function parsePhraseList(list = ''): string[][] {
+  return tokenizePhrases(list.split(','));
+}
+
+function parseConcept(definition: ConceptDefinition): Concept {
   return {
-    terms: tokenizePhrases(terms.split(',')),
-    aliases: tokenizePhrases(aliases.split(',')),
-    related: tokenizePhrases(related.split(',')),
-    fallback: tokenizePhrases(fallback.split(',')),
+    terms: parsePhraseList(definition.terms),
+    aliases: parsePhraseList(definition.aliases),
+    related: parsePhraseList(definition.related),
+    fallback: parsePhraseList(definition.fallback),
+    unrelated: parsePhraseList(definition.unrelated),
   };
 }
 
 export function parseSearchTerm({ phrase, targets }: { phrase: string; targets: string[] }): Concept {
-  return { terms: [], aliases: tokenizePhrases([phrase]), related: tokenizePhrases(targets), fallback: [] };
+  return { ...parseConcept({}), aliases: tokenizePhrases([phrase]), related: tokenizePhrases(targets) };
 }
 
+function collectSingleWordStems(concepts: Concept[]): Set<string> {
+  const phrases = concepts.flatMap(({ terms, aliases }) => [...terms, ...aliases]);
+  return new Set(phrases.flatMap((words) => (words.length === 1 ? words.map(stemWord) : [])));
+}
+
+const bodyPartConcepts = BODY_PARTS.map((definition) => ({ ...parseConcept(definition), isBodyPart: true }));
 const kindConcepts = SERVICE_KINDS.map((kind) => ({ ...parseConcept({ aliases: kind.aliases }), kind }));
 
 export const BUILT_IN_CONCEPTS: Concept[] = [
@@ -48,11 +60,10 @@ export const BUILT_IN_CONCEPTS: Concept[] = [
   ...[SPECIALTIES, COMPLAINTS, LAB_EXAMS, IMAGING_EXAMS, PROCEDURES, SURGERIES, DENTAL, THERAPIES, AESTHETICS]
     .flat()
     .map(parseConcept),
-  ...BODY_PARTS.map((definition) => ({ ...parseConcept(definition), isBodyPart: true })),
+  ...bodyPartConcepts,
 ];
 
 export const GENERIC_STEMS = new Set(GENERIC_WORDS.map(stemWord));
 export const MODIFIER_STEMS = new Set(MODIFIER_WORDS.map(stemWord));
-export const KIND_STEMS = new Set(
-  kindConcepts.flatMap(({ aliases }) => aliases.filter((words) => words.length === 1).flat()).map(stemWord),
-);
+export const KIND_STEMS = collectSingleWordStems(kindConcepts);
+export const BODY_PART_STEMS = collectSingleWordStems(bodyPartConcepts);

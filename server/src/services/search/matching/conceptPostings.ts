@@ -7,7 +7,7 @@ import {
   MAIN,
   type Postings,
 } from '../indexing/postings';
-import type { SearchIndex } from '../indexing/searchIndex';
+import type { ConceptPostings, SearchIndex } from '../indexing/searchIndex';
 import type { Concept } from '../indexing/vocabulary';
 import { stemWord } from '../text/tokenize';
 import type { QueryWord } from './parseQuery';
@@ -39,8 +39,9 @@ function findTargetServices(index: SearchIndex, phrase: string[]): Postings {
   return matchWords(index, words, (concept) => findNamedServices(index, concept));
 }
 
-function resolveConcept(index: SearchIndex, concept: Concept): Postings {
-  const postings = new Map(findNamedServices(index, concept));
+function resolveConcept(index: SearchIndex, concept: Concept): ConceptPostings {
+  const named = findNamedServices(index, concept);
+  const postings = new Map(named);
   for (const phrase of [...concept.related, ...concept.fallback]) {
     const clearedFlags = concept.fallback.includes(phrase) ? DIRECT : 0;
     for (const [serviceIndex, flags] of findTargetServices(index, phrase)) {
@@ -49,10 +50,14 @@ function resolveConcept(index: SearchIndex, concept: Concept): Postings {
   }
   // A phrase that starts at the head of a name may continue into its qualifier.
   for (const [serviceIndex, flags] of postings) if (flags & HEAD) postings.set(serviceIndex, flags | MAIN);
-  return postings;
+  return {
+    named: concept.kind ? new Map<number, number>() : named,
+    all: postings,
+    unrelated: new Set(concept.unrelated.flatMap((phrase) => [...findTargetServices(index, phrase).keys()])),
+  };
 }
 
-export function getConceptPostings(index: SearchIndex, concept: Concept): Postings {
+export function getConceptPostings(index: SearchIndex, concept: Concept): ConceptPostings {
   const postings = index.postingsByConcept.get(concept) ?? resolveConcept(index, concept);
   index.postingsByConcept.set(concept, postings);
   return postings;

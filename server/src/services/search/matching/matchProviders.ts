@@ -1,15 +1,13 @@
 import type { IndexedProvider, SearchIndex } from '../indexing/searchIndex';
 import { KIND_STEMS } from '../indexing/vocabulary';
 import { stemWord } from '../text/tokenize';
+import { PROVIDER_TYPE_WORDS } from '../text/wordLists';
 import { matchServices, type ServiceTier } from './matchServices';
 import type { QueryWord } from './parseQuery';
 
 const MAX_PROVIDER_WORD_COUNT = 8;
 
-// Members often misremember these, so one that is not in the provider's name is ignored.
-const PROVIDER_TYPE_STEMS = new Set(
-  ['clinica', 'clinic', 'hospital', 'centro', 'instituto', 'consultorio', 'unidade', 'bairro'].map(stemWord),
-);
+const PROVIDER_TYPE_STEMS = new Set(PROVIDER_TYPE_WORDS.map(stemWord));
 
 export interface ProviderMatch {
   providers: IndexedProvider[];

@@ -1,4 +1,13 @@
-import { DIRECT, HEAD, IN_CONTEXT, MAIN, MODIFIERS, WHOLE_WORD } from '../indexing/postings';
+import {
+  DIRECT,
+  HEAD,
+  IN_CONTEXT,
+  MAIN,
+  MODIFIERS,
+  QUALITY_FLAGS,
+  WHOLE_WORD,
+  type Postings,
+} from '../indexing/postings';
 import type { IndexedService, SearchIndex } from '../indexing/searchIndex';
 import { getConceptPostings } from './conceptPostings';
 import type { QueryWord } from './parseQuery';
@@ -20,6 +29,30 @@ function getPenalty(flags: number): number {
   return RANKING_FLAGS.reduce((penalty, flag) => penalty * 2 + (flags & flag ? 0 : 1), 0);
 }
 
+/** A word inside a known phrase keeps only its synonyms, unless nothing matches without its wider meaning. */
+function findMatches(index: SearchIndex, words: QueryWord[]): Postings {
+  const unrelatedSets: Set<number>[] = [];
+  const postings = matchWords(index, words, (concept, isNested) => {
+    const { named, all, unrelated } = getConceptPostings(index, concept);
+    if (!isNested && unrelated.size > 0) unrelatedSets.push(unrelated);
+    return isNested ? named : all;
+  });
+  if (postings.size === 0)
+    return matchWords(index, words, (concept) => getConceptPostings(index, concept).all);
+  for (const [serviceIndex, flags] of postings) {
+    if (unrelatedSets.some((set) => set.has(serviceIndex))) postings.set(serviceIndex, flags & ~IN_CONTEXT);
+  }
+  return postings;
+}
+
+function isExactName({ nameStems }: IndexedService, words: QueryWord[]): boolean {
+  return (
+    nameStems.length >= words.length &&
+    nameStems.length > 1 &&
+    nameStems.every((stem) => words.some((word) => word.stems.includes(stem)))
+  );
+}
+
 /** Returns the tiers, best first. With `requiresWholeName`, `words` must cover every core word of a name. */
 export function matchServices(
   index: SearchIndex,
@@ -27,15 +60,15 @@ export function matchServices(
   requiresWholeName = false,
 ): ServiceTier[] {
   const tiersByPenalty = new Map<number, ServiceTier>();
-  for (const [serviceIndex, flags] of matchWords(index, words, (concept) =>
-    getConceptPostings(index, concept),
-  )) {
+  for (const [serviceIndex, matchFlags] of findMatches(index, words)) {
     const service = index.services[serviceIndex];
     if (!service) continue;
-    const coversWholeName = service.coreMask !== 0 && (flags & service.coreMask) === service.coreMask;
+    const coversWholeName = service.coreMask !== 0 && (matchFlags & service.coreMask) === service.coreMask;
     if (requiresWholeName && !coversWholeName) continue;
     // Once the whole name matches, a word found in a qualifier only narrows the match.
-    const penalty = getPenalty(coversWholeName ? flags | MAIN : flags);
+    const flags =
+      matchFlags | (coversWholeName ? MAIN : 0) | (isExactName(service, words) ? HEAD | QUALITY_FLAGS : 0);
+    const penalty = getPenalty(flags);
     const isStrong = (flags & HEAD) !== 0 && (flags & WHOLE_WORD) !== 0;
     const tier = tiersByPenalty.get(penalty) ?? { penalty, isStrong, services: [] };
     tier.services.push(service);

@@ -20,6 +20,9 @@ interface WordMatch {
   clearedFlags: number;
 }
 
+/** Gives the services of a concept. `isNested` says that its words are part of a longer phrase in the query. */
+type ConceptResolver = (concept: Concept, isNested: boolean) => Postings;
+
 function findLiteralMatches(index: SearchIndex, words: QueryWord[]): WordMatch[] {
   const matches: WordMatch[] = [];
   words.forEach((word, wordIndex) => {
@@ -52,25 +55,24 @@ function alignPhrase(stems: string[], words: QueryWord[]): Omit<WordMatch, 'post
 function findPhraseMatches(
   index: SearchIndex,
   words: QueryWord[],
-  getPostings: (concept: Concept) => Postings,
+  getPostings: ConceptResolver,
 ): WordMatch[] {
-  const matches: WordMatch[] = [];
+  const phrases: (Omit<WordMatch, 'postings'> & { concept: Concept })[] = [];
   for (const word of words) {
     for (const stem of [...word.stems, ...word.completions]) {
       for (const { stems, concept } of index.phrasesByStem.get(stem) ?? []) {
-        const alignment = alignPhrase(stems, words);
-        if (alignment) matches.push({ ...alignment, postings: getPostings(concept) });
+        const alignment = stems.length <= words.length && alignPhrase(stems, words);
+        if (alignment) phrases.push({ concept, ...alignment });
       }
     }
   }
-  const phraseMasks = matches.filter((match) => match.clearedFlags === 0).map((match) => match.wordMask);
-  for (const match of matches) {
-    const isPartOfLongerPhrase = phraseMasks.some(
-      (mask) => mask !== match.wordMask && (mask & match.wordMask) === match.wordMask,
+  const wholePhrases = phrases.filter((phrase) => phrase.clearedFlags === 0);
+  return phrases.map(({ concept, wordMask, clearedFlags }) => {
+    const isNested = wholePhrases.some(
+      (other) => other.wordMask !== wordMask && (other.wordMask & wordMask) === wordMask,
     );
-    if (isPartOfLongerPhrase) match.clearedFlags |= IN_CONTEXT;
-  }
-  return matches;
+    return { wordMask, postings: getPostings(concept, isNested), clearedFlags };
+  });
 }
 
 interface WordGroup {
@@ -99,12 +101,8 @@ function getServiceFlags(groups: WordGroup[], serviceIndex: number): number | un
   return serviceFlags;
 }
 
-/** Returns the services that match every required word. `getPostings` gives the meaning of a concept. */
-export function matchWords(
-  index: SearchIndex,
-  words: QueryWord[],
-  getPostings: (concept: Concept) => Postings,
-): Postings {
+/** Returns the services that match every required word. */
+export function matchWords(index: SearchIndex, words: QueryWord[], getPostings: ConceptResolver): Postings {
   const matches = [...findLiteralMatches(index, words), ...findPhraseMatches(index, words, getPostings)];
   const hasRequiredWord = words.some((word) => word.role === 'required');
   const groups = words.map((word, wordIndex): WordGroup => ({

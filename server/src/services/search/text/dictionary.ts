@@ -31,17 +31,24 @@ function createEntry(word: string): Entry {
 function countTypos(typed: Spelling, known: Spelling): number {
   const { length } = typed.text;
   const maxEdits = length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  const foreignLetterCount = countBits(typed.letterMask & ~known.letterMask);
+  const missingLetterCount = countBits(known.letterMask & ~typed.letterMask);
+  if (foreignLetterCount > maxEdits || missingLetterCount > maxEdits) return Infinity;
   // In a short word, a changed letter usually makes another real word: "carro" is not "carpo".
-  const maxForeignLetters = length >= MIN_LENGTH_FOR_SUBSTITUTION ? maxEdits : 0;
-  if (
-    Math.abs(length - known.text.length) > maxEdits ||
-    countBits(typed.letterMask & ~known.letterMask) > maxForeignLetters ||
-    countBits(known.letterMask & ~typed.letterMask) > maxEdits
-  ) {
-    return Infinity;
-  }
-  const distance = getEditDistance(typed.text, known.text);
-  return distance <= maxEdits ? distance : Infinity;
+  const changesLetter = foreignLetterCount > 0 || (missingLetterCount > 0 && length === known.text.length);
+  if (changesLetter && length < MIN_LENGTH_FOR_SUBSTITUTION) return Infinity;
+  return getEditDistance(typed.text, known.text, maxEdits);
+}
+
+/** A misspelling is compared only with words of similar length that start or end with the same sound. */
+function getBucketKeys({ phonetic }: Entry, length: number): string[] {
+  return [`${length}^${phonetic.text.slice(0, 1)}`, `${length}$${phonetic.text.slice(-3)}`];
+}
+
+function appendEntry(buckets: Map<string, Entry[]>, key: string, entry: Entry): void {
+  const entries = buckets.get(key) ?? [];
+  entries.push(entry);
+  buckets.set(key, entries);
 }
 
 function getSpellingDistance(typed: Entry, known: Entry): number {
@@ -57,7 +64,7 @@ export class Dictionary {
   readonly #words = new Set<string>();
   readonly #stems = new Set<string>();
   readonly #entriesByPrefix = new Map<string, Entry[]>();
-  readonly #entriesByLength: Entry[][] = [];
+  readonly #entriesBySound = new Map<string, Entry[]>();
 
   addWord(word: string): void {
     if (this.#words.has(word)) return;
@@ -66,11 +73,9 @@ export class Dictionary {
     // A number is never completed or corrected: a nearly equal code names another service.
     if (/^\d+$/.test(word)) return;
     const entry = createEntry(word);
-    const prefix = word.slice(0, MIN_PREFIX_LENGTH);
-    const prefixEntries = this.#entriesByPrefix.get(prefix) ?? [];
-    prefixEntries.push(entry);
-    this.#entriesByPrefix.set(prefix, prefixEntries);
-    (this.#entriesByLength[entry.written.text.length] ??= []).push(entry);
+    appendEntry(this.#entriesByPrefix, word.slice(0, MIN_PREFIX_LENGTH), entry);
+    for (const key of getBucketKeys(entry, entry.written.text.length))
+      appendEntry(this.#entriesBySound, key, entry);
   }
 
   hasStem(stem: string): boolean {
@@ -90,12 +95,14 @@ export class Dictionary {
     let minDistance = Number.MAX_VALUE;
     let stems: string[] = [];
     for (let knownLength = length - 2; knownLength <= length + 2; knownLength++) {
-      for (const known of this.#entriesByLength[knownLength] ?? []) {
-        const distance = getSpellingDistance(typed, known);
-        if (distance < minDistance) [minDistance, stems] = [distance, []];
-        if (distance === minDistance) stems.push(known.stem);
+      for (const key of getBucketKeys(typed, knownLength)) {
+        for (const known of this.#entriesBySound.get(key) ?? []) {
+          const distance = getSpellingDistance(typed, known);
+          if (distance < minDistance) [minDistance, stems] = [distance, []];
+          if (distance === minDistance) stems.push(known.stem);
+        }
       }
     }
-    return stems;
+    return [...new Set(stems)];
   }
 }

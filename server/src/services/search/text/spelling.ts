@@ -19,31 +19,23 @@ export function getPhoneticKey(word: string): string {
   return PHONETIC_RULES.reduce((key, rule) => key.replace(...rule), word);
 }
 
-/** Counts the insertions, deletions, substitutions and adjacent transpositions that turn `from` into `to`. */
-export function getEditDistance(from: string, to: string): number {
-  let secondLastRow: number[] = [];
-  let lastRow = [...Array(to.length + 1).keys()];
-  for (let fromIndex = 0; fromIndex < from.length; fromIndex++) {
-    const row = [fromIndex + 1];
-    for (let toIndex = 0; toIndex < to.length; toIndex++) {
-      const isTransposed =
-        fromIndex > 0 &&
-        toIndex > 0 &&
-        from[fromIndex] === to[toIndex - 1] &&
-        from[fromIndex - 1] === to[toIndex];
-      row.push(
-        Math.min(
-          (row[toIndex] ?? 0) + 1,
-          (lastRow[toIndex + 1] ?? 0) + 1,
-          isTransposed ? (secondLastRow[toIndex - 1] ?? 0) + 1 : Number.MAX_SAFE_INTEGER,
-          (lastRow[toIndex] ?? 0) + (from[fromIndex] === to[toIndex] ? 0 : 1),
-        ),
-      );
-    }
-    secondLastRow = lastRow;
-    lastRow = row;
-  }
-  return lastRow[to.length] ?? 0;
+/**
+ * Counts the insertions, deletions, substitutions and adjacent transpositions that turn `from` into `to`.
+ * Returns Infinity if the count exceeds `maxEdits`.
+ */
+export function getEditDistance(from: string, to: string, maxEdits: number): number {
+  if (from === to) return 0;
+  if (maxEdits === 0 || Math.abs(from.length - to.length) > maxEdits) return Infinity;
+  let start = 0;
+  while (from[start] === to[start]) start++;
+  const isTransposed = from[start] === to[start + 1] && from[start + 1] === to[start];
+  const restDistance = Math.min(
+    getEditDistance(from.slice(start), to.slice(start + 1), maxEdits - 1),
+    getEditDistance(from.slice(start + 1), to.slice(start), maxEdits - 1),
+    getEditDistance(from.slice(start + 1), to.slice(start + 1), maxEdits - 1),
+    isTransposed ? getEditDistance(from.slice(start + 2), to.slice(start + 2), maxEdits - 1) : Infinity,
+  );
+  return restDistance + 1;
 }
 
 /** One bit for each distinct letter of `word`. */

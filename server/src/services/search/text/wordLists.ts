@@ -30,14 +30,19 @@ export const QUALIFIER_MARKERS = splitWords(`
 export const GENERIC_WORDS = splitWords(`
   dosagem pesquisa determinacao analise teste prova tratamento tratar sessao atendimento avaliacao avaliar
   servico procedimento nivel taxa regiao problema doenca alto baixo rotina simples comum normal geral
-  presencial adulto particular
+  presencial ambulatorial adulto particular
   test testing treatment session level service procedure problem routine general screening check
 `);
+
+/** Members often misremember these, so one that is not in the provider's name is ignored. */
+export const PROVIDER_TYPE_WORDS = splitWords(
+  'clinica clinic hospital centro instituto consultorio unidade bairro',
+);
 
 /** Words that select a variant. A query prefers services that match them, and does not require them. */
 export const MODIFIER_WORDS = splitWords(`
   total completo inteiro unilateral bilateral direito esquerdo dois duas ambos contraste sedacao anestesia
-  jejum digital laser video infantil crianca bebe filho mae pai esposa marido feminino masculino
+  individual jejum digital laser video infantil crianca bebe filho mae pai esposa marido feminino masculino
   tirar retirar retirada remover remocao colocar colocacao dor
   complete full whole left right both contrast sedation fasting child kid baby removal remove pain
 `);

@@ -2,7 +2,11 @@ import type { ConceptDefinition } from './concept';
 
 export const AESTHETICS: ConceptDefinition[] = [
   { terms: 'limpeza de pele', aliases: 'limpeza facial, limpeza no rosto, skin cleansing, facial cleansing' },
-  { terms: 'toxina botulínica, botox', aliases: 'ruga, linhas de expressão, botulinum toxin, wrinkle' },
+  {
+    terms: 'toxina botulínica, botox',
+    aliases: 'ruga, linhas de expressão, botulinum toxin, wrinkle',
+    unrelated: 'toxina pesquisa',
+  },
   { terms: 'preenchimento, ácido hialurônico', aliases: 'bigode chinês, filler' },
   {
     terms: 'harmonização facial, harmonização orofacial',

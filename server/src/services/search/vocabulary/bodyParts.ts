@@ -40,6 +40,7 @@ export const BODY_PARTS: ConceptDefinition[] = [
     aliases: 'vesícula biliar, gallbladder, gall bladder',
     related: 'colecistectomia, abdome superior',
     fallback: 'abdome total',
+    unrelated: 'vesícula seminal',
   },
   { terms: 'pâncreas, pancreático', aliases: 'pancreatic', related: 'amilase, lipase, abdome superior' },
   { terms: 'baço, esplênico', aliases: 'spleen', related: 'esplenectomia, abdome superior' },
@@ -78,6 +79,7 @@ export const BODY_PARTS: ConceptDefinition[] = [
     terms: 'mama, mamário',
     aliases: 'seio, breast',
     related: 'mastologista, mamografia, mamoplastia, mastectomia',
+    unrelated: 'seios da face, seio maxilar, seio frontal',
   },
   { terms: 'pelve, pélvico, bacia', aliases: 'pelvis, pelvic', related: 'abdome inferior' },
   {

@@ -88,6 +88,7 @@ export const COMPLAINTS: ConceptDefinition[] = [
   {
     aliases: 'diabetes, diabético, pré-diabetes, diabetic',
     related: 'endocrinologista, glicemia, hemoglobina glicada, curva glicêmica',
+    unrelated: 'glicose fosfato, gasometria, insípido',
   },
   {
     aliases: 'hipotireoidismo, hipertireoidismo, hashimoto, hypothyroidism, hyperthyroidism',

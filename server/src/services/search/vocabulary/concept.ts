@@ -8,4 +8,6 @@ export interface ConceptDefinition {
   related?: string;
   /** Broader services, shown only when no closer one is on offer. */
   fallback?: string;
+  /** Services that share a word with the concept and mean something else. They rank last. */
+  unrelated?: string;
 }

@@ -17,8 +17,16 @@ export const DENTAL: ConceptDefinition[] = [
     terms: 'profilaxia dental, profilaxia polimento, limpeza dental, limpeza dentária, raspagem gengival',
     aliases: 'limpeza de dente, tártaro, teeth cleaning, dental cleaning',
   },
-  { terms: 'restauração, obturação', aliases: 'cárie, obturar, dente quebrado, cavity, filling' },
-  { terms: 'endodôntico, endodontia', aliases: 'canal, tratamento de canal, canal no dente, root canal' },
+  {
+    terms: 'restauração, obturação',
+    aliases: 'cárie, obturar, dente quebrado, cavity, filling',
+    unrelated: 'restauração venosa, restauração vascular',
+  },
+  {
+    terms: 'endodôntico, endodontia',
+    aliases: 'canal, tratamento de canal, canal no dente, root canal',
+    unrelated: 'canal arterial, canal vertebral, canal auditivo',
+  },
   {
     terms: 'exodontia, extração dentária, extração de dente',
     aliases: 'arrancar dente, tirar dente, extrair dente, tooth extraction',
@@ -38,7 +46,7 @@ export const DENTAL: ConceptDefinition[] = [
     aliases: 'implante de dente, dental implant',
   },
   {
-    terms: 'prótese dentária, dentadura, overdenture, prótese parcial removível',
+    terms: 'prótese dentária, dentadura, overdenture, prótese parcial removível, prótese total imediata',
     aliases: 'ponte móvel, denture',
   },
   { terms: 'coroa', aliases: 'crown' },

@@ -109,6 +109,7 @@ export const PROCEDURES: ConceptDefinition[] = [
     terms: 'verruga',
     aliases: 'wart',
     related: 'crioterapia, eletrocoagulação de pele, cauterização química',
+    unrelated: 'cauterização vesical, crioterapia odontologia',
   },
   { terms: 'cauterização, eletrocauterização, eletrocoagulação', aliases: 'queimar, cauterization' },
   { terms: 'cisto', aliases: 'cyst' },

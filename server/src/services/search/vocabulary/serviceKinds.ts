@@ -13,11 +13,12 @@ export interface ServiceKind {
 
 const CONSULTATION_PATTERN = /^(tele)?consulta\b/;
 const SURGERY_PATTERN =
-  /^(?!consulta|teleconsulta).*(cirurgia|(tratamento|correcao) \w*cirurgic|(tomia|plastia|rrafia|pexia|odese)\b|exerese|resseccao|artroscop|amputacao|transplante)/;
+  /^(?!consulta|teleconsulta).*((?<!pos |em |de )cirurgia|(tratamento|correcao) \w*cirurgic|(tomia|plastia|rrafia|pexia|odese)\b|exerese|resseccao|artroscop|amputacao|transplante)/;
 const IMAGING_PATTERN =
   /^(rx|us|tc|rm|raio|doppler|angio rm|densitometria)\b|radiografia|tomografia|ressonancia|ultrass|mamografia|cintilografia/;
 const LAB_PATTERN = /\b(dosagem|pesquisa|cultura|sorologia|hemograma)\b/;
-const OTHER_EXAM_PATTERN = /^(\w+(grafia|grama|scopia|metria)|teste|exame|holter|biopsia)\b/;
+const OTHER_EXAM_PATTERN =
+  /^(\w+(grafia|grama|scopia|metria)|teste|exame|prova|estudo|ecg|eeg|holter|mapa|mapeamento|monitorizacao|papanicolau|biopsia)\b/;
 
 export const CONSULTATION_KIND: ServiceKind = {
   aliases:

@@ -113,7 +113,12 @@ export const SURGERIES: ConceptDefinition[] = [
   { terms: 'ritidoplastia, lifting facial', aliases: 'plástica no rosto, facelift' },
   { terms: 'cicatriz, queloide', aliases: 'scar, keloid' },
   { terms: 'transplante capilar, implante capilar', aliases: 'implante de cabelo, hair transplant' },
-  { terms: 'varizes, safenectomia', aliases: 'varicose veins', related: 'angiologista' },
+  {
+    terms: 'varizes, safenectomia',
+    aliases: 'varicose veins',
+    related: 'angiologista',
+    unrelated: 'varizes do esôfago, varizes gástricas, varizes pélvicas',
+  },
   { terms: 'simpatectomia, hiperidrose', aliases: 'suor excessivo, excessive sweating' },
   { terms: 'revascularização do miocárdio', aliases: 'ponte de safena, heart bypass' },
   { terms: 'angioplastia', aliases: 'angioplasty, desentupir artéria', related: 'stent' },

@@ -5,7 +5,12 @@ export const THERAPIES: ConceptDefinition[] = [
     terms: 'psicólogo, psicologia, psicológico, psicoterapia, psicoterapeuta',
     aliases: 'psico, psychologist, psychology, psychotherapy, counseling, counselling',
   },
-  { aliases: 'terapia, terapeuta, therapy, therapist', related: 'psicoterapia, terapia' },
+  {
+    aliases: 'terapia, terapeuta, therapy, therapist',
+    related: 'psicoterapia, terapia',
+    unrelated:
+      'terapia oncológica, terapia inalatória, terapia imunobiológica, terapia fotodinâmica, terapia intensiva',
+  },
   { terms: 'psicanálise, psicanalista', aliases: 'psychoanalysis', fallback: 'psicoterapia' },
   { terms: 'tcc, cognitivo-comportamental', aliases: 'cbt', fallback: 'psicoterapia' },
   { terms: 'casal', aliases: 'couple, casamento, marriage' },
