@@ -1,12 +1,11 @@
 import type { Language } from '@buriti/contracts/fields';
 import { lightColors } from '@buriti/contracts/tokens';
 import {
+  breakTextIntoLines,
   colorString,
-  layoutMultilineText,
   PageSizes,
   PDFDocument,
   StandardFonts,
-  TextAlignment,
   type PDFFont,
 } from '@cantoo/pdf-lib';
 import { buildReceiptContent, type Receipt } from './receiptContent';
@@ -53,16 +52,15 @@ class PageWriter {
 
   /** Leaves `y` at the baseline of the last line. */
   writeText(text: string, { font, size, color, x = MARGIN }: TextStyle): void {
-    const bounds = { x, y: 0, width: PAGE_WIDTH - MARGIN - x, height: PAGE_HEIGHT };
-    const { lines } = layoutMultilineText(restrictToFont(text, font), {
-      font,
-      fontSize: size,
-      bounds,
-      alignment: TextAlignment.Left,
-    });
+    const wrapText = (content: string, separator: string) =>
+      breakTextIntoLines(content, [separator], PAGE_WIDTH - MARGIN - x, (part) =>
+        font.widthOfTextAtSize(part, size),
+      );
+    // The second pass splits a word that is wider than the column, such as a long payment reference.
+    const lines = wrapText(restrictToFont(text, font), ' ').flatMap((line) => wrapText(line, ''));
     for (const [index, line] of lines.entries()) {
       if (index > 0) this.moveDown(size * LINE_SPACING);
-      this.page.drawText(line.text, { x, y: this.y, font, size, color: colorString(color).rgb });
+      this.page.drawText(line, { x, y: this.y, font, size, color: colorString(color).rgb });
     }
   }
 
