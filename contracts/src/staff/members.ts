@@ -3,9 +3,12 @@ import { bookingApi, bookingSchema } from '../api/bookings';
 import { memberRoleSchema, memberSchema } from '../api/member';
 import { defineEndpoint, wrapItem, wrapPage } from '../endpoint';
 import { allowBlank, defineTextField, emailField, idField, pageQuery, timestampField } from '../fields';
+import { normalizeText } from '../rules/text';
 
-/** A trigram index cannot serve a shorter search. */
-export const MIN_SEARCH_LENGTH = 3;
+/** Without three consecutive letters or digits, a search cannot use the trigram index. */
+export function isSearchable(text: string): boolean {
+  return /[a-z0-9]{3}/.test(normalizeText(text));
+}
 
 const memberSummarySchema = memberSchema
   .pick({ id: true, employerName: true, role: true, active: true, createdAt: true })
@@ -29,7 +32,7 @@ const memberRecordSchema = memberSummarySchema.omit({ maskedCpf: true }).extend(
 export type MemberRecord = z.infer<typeof memberRecordSchema>;
 
 const memberSearchInput = pageQuery.extend({
-  text: allowBlank(defineTextField(254).min(MIN_SEARCH_LENGTH)),
+  text: allowBlank(defineTextField(254).refine(isSearchable, 'too_short')),
   role: memberRoleSchema.optional(),
 });
 export type MemberSearchInput = z.infer<typeof memberSearchInput>;

@@ -49,8 +49,10 @@ export async function up(db: Knex): Promise<void> {
     create function build_member_search_text(name text, work_email text, personal_email text) returns text
       language sql immutable parallel safe
       return lower(unaccent('unaccent', concat_ws(' ', name, work_email, personal_email)));
-    create index members_search_index on members
-      using gin (build_member_search_text(name, work_email, personal_email) gin_trgm_ops);
+    -- Stored, because a search for common words may test every row, and unaccent is slow.
+    alter table members add column search_text text
+      generated always as (build_member_search_text(name, work_email, personal_email)) stored;
+    create index members_search_index on members using gin (search_text gin_trgm_ops);
     create index members_created_index on members (created_at, id);
     create index members_analyst_index on members (created_at, id) where role = 'analyst';
   `);

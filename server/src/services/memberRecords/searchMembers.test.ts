@@ -25,8 +25,13 @@ test.each(['529.982.247-25', '529982', 'CONCEICAO joão', "d'avila", 'j_avila@',
   },
 );
 
-test.each(['%%%', '___', 'jo\\', '％％％', 'jo＼'])('%s is matched literally', async (text) => {
+test.each(['joa%', 'joa_', 'joa!', 'joa\\', 'joa％'])('%s is matched literally', async (text) => {
   expect(await searchByText(text)).toEqual([]);
+});
+
+test('a search that could not use the index is refused', async () => {
+  const { fields } = await agent.api.callForError(staffMemberApi.searchMembers, { body: { text: 'a b' } });
+  expect(fields).toEqual({ text: 'too_short' });
 });
 
 test('the role filter lists analysts', async () => {

@@ -18,7 +18,7 @@ function filterByText(query: Knex.QueryBuilder, text: string): void {
   for (const word of text.split(/\s+/)) {
     // Escaped after unaccent, which turns full-width punctuation into LIKE metacharacters.
     query.whereRaw(
-      `build_member_search_text(members.name, members.work_email, members.personal_email) like
+      `members.search_text like
          '%' || regexp_replace(build_member_search_text(?, null, null), '[!%_]', '!\\&', 'g') || '%' escape '!'`,
       [word],
     );

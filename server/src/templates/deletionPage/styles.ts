@@ -10,7 +10,7 @@ export const DELETION_PAGE_STYLES = `
 :root { color-scheme: light dark; ${declareColors(lightColors)} }
 @media (prefers-color-scheme: dark) { :root { ${declareColors(darkColors)} } }
 * { box-sizing: border-box; margin: 0; }
-body { font: 1rem/1.5 Roboto, system-ui, sans-serif; color: var(--text); background: var(--page); }
+body { font: 1rem/1.5 Roboto, -apple-system, Arial, sans-serif; color: var(--text); background: var(--page); }
 header {
   color: ${lightColors.onPrimary}; border-radius: 0 0 ${radius.header}px ${radius.header}px;
   background: ${blue[700]} linear-gradient(135deg, ${blue[600]}, ${blue[700]}, ${blue[800]});
@@ -32,6 +32,7 @@ button {
   border: 0; border-radius: ${radius.button}px; font-weight: 700; cursor: pointer;
   color: var(--onPrimary); background: var(--primary);
 }
+:focus-visible { outline: 2px solid var(--primary); outline-offset: 1px; }
 button:active { opacity: 0.8; }
 .secondary { color: var(--infoText); background: var(--infoTint); }
 .danger { color: var(--card); background: var(--dangerText); }

@@ -1,5 +1,5 @@
 import { memberRoleSchema } from '@buriti/contracts/api/member';
-import { MIN_SEARCH_LENGTH, type MemberSummary } from '@buriti/contracts/staff/members';
+import { isSearchable, type MemberSummary } from '@buriti/contracts/staff/members';
 import { UserSearch } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ export function MembersPage() {
   const { formatDate } = useFormat();
   const [{ role }, setFilters] = useUrlFilters({ role: memberRoleSchema });
   const [searchText, setSearchText] = useState<string>();
-  const isTooShort = searchText !== undefined && searchText.trim().length < MIN_SEARCH_LENGTH;
+  const isTooShort = searchText !== undefined && !isSearchable(searchText);
   const list = useMemberSearch(isTooShort ? undefined : searchText, role);
 
   const getName = (member: MemberSummary) => member.name ?? t('members.noProfile');
@@ -63,7 +63,7 @@ export function MembersPage() {
       </FilterBar>
       {isTooShort && (
         <p role="status" className="text-sm text-muted">
-          {t('members.searchTooShort', { length: MIN_SEARCH_LENGTH })}
+          {t('members.searchTooShort')}
         </p>
       )}
       <DataTable
