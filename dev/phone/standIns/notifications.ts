@@ -1,9 +1,9 @@
 import type { NotificationsDevice } from '@buriti/mobile/src/device/notifications';
 
 const PERMISSION_STORAGE_KEY = 'buriti.notificationPermission';
-export const SCHEDULE_STORAGE_KEY = 'buriti.notificationSchedule';
+const SCHEDULE_STORAGE_KEY = 'buriti.notificationSchedule';
 /** Dispatch a CustomEvent of this type on `window`, with a booking id as `detail`, to simulate a tap. */
-export const NOTIFICATION_TAP_EVENT = 'buriti:notificationTap';
+const NOTIFICATION_TAP_EVENT = 'buriti:notificationTap';
 
 /** Records the schedule in localStorage, where a developer or a journey can inspect it. */
 export function createBrowserNotifications(): NotificationsDevice {
