@@ -1,13 +1,14 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { DraftFiles } from '../draftFiles';
 
 const DRAFT_DIRECTORY_NAME = 'referral-drafts';
 /** Where expo-image-picker, expo-document-picker and expo-image-manipulator write, on both platforms. */
 const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'DocumentPicker', 'ImageManipulator'];
 
-/** Not in the cache directory, which the system empties when storage is low. */
+/** Follows the database: iCloud would back up the document directory, and Android backup is off altogether. */
 function getDraftDirectory(): Directory {
-  return new Directory(Paths.document, DRAFT_DIRECTORY_NAME);
+  return new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, DRAFT_DIRECTORY_NAME);
 }
 
 function getDraftFile(fileName: string): File {
