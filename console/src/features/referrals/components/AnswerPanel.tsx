@@ -92,7 +92,7 @@ export function AnswerPanel({ review, onAnswered }: { review: Review; onAnswered
             name="note"
             label={t(needsOffers ? 'referrals.answer.optionalNote' : 'referrals.answer.note')}
           />
-          <Button type="submit" isBusy={answer.isPending}>
+          <Button type="submit" className="md:sticky md:bottom-3" isBusy={answer.isPending}>
             {t('referrals.answer.send')} <ShortcutHint name="send" />
           </Button>
         </form>

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { callApi } from '../../../api/client';
 import { getQueryKey } from '../../../api/queryKeys';
 import { QueryState } from '../../../components/feedback/QueryState';
-import { FilterSelect } from '../../../components/filters/FilterSelect';
 import { SearchBox } from '../../../components/filters/SearchBox';
+import { SelectInput } from '../../../components/form/SelectInput';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { useShortcut } from '../shortcuts';
@@ -86,15 +86,26 @@ export function OfferSearch({ memberCity, attachedOffers, onToggle }: OfferSearc
         onKeyDown={moveFocus}
         className="flex flex-col gap-2"
       >
-        <div className="flex flex-wrap items-end gap-2">
-          <SearchBox ref={inputRef} label={t('referrals.search.label')} value={q} onChange={setSearchText} />
-          <FilterSelect
-            label={t('referrals.city')}
-            allLabel={t('referrals.search.allCities')}
-            value={city}
-            options={[{ value: memberCity, label: memberCity }]}
-            onChange={setCity}
-          />
+        <div className="flex flex-wrap gap-2">
+          <div className="grow-4 basis-56">
+            <SearchBox
+              ref={inputRef}
+              label={t('referrals.search.label')}
+              value={q}
+              onChange={setSearchText}
+            />
+          </div>
+          <div className="grow basis-44">
+            <SelectInput
+              aria-label={t('referrals.city')}
+              value={city ?? ''}
+              options={[
+                { value: memberCity, label: memberCity },
+                { value: '', label: t('referrals.search.allCities') },
+              ]}
+              onChange={(event) => setCity(event.target.value || undefined)}
+            />
+          </div>
         </div>
         <div className="h-52 space-y-0.5 overflow-y-auto 2xl:h-80">
           <QueryState query={results}>{renderOffers}</QueryState>

@@ -53,7 +53,7 @@ export function PageCanvas({ url, label, zoom, quarterTurns }: PageCanvasProps) 
       tabIndex={0}
       role="group"
       aria-label={label}
-      className="flex min-h-0 grow basis-0 overflow-auto rounded-input bg-neutral-tint [container-type:size]"
+      className="flex min-h-0 grow basis-0 overflow-auto rounded-lg border border-line bg-neutral-tint [container-type:size]"
     >
       {/* A transform does not affect layout, so this box takes the rotated size and makes it scrollable. */}
       <div
