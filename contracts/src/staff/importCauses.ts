@@ -114,6 +114,10 @@ const FILE_CAUSES = {
     'The file has more than {value} rows. Split it.',
   ],
   line_too_long: ['O arquivo tem uma linha de mais de 1 MB.', 'The file has a line longer than 1 MB.'],
+  too_many_quote_errors: [
+    'Mais de mil linhas têm aspas sem fechar ou fora do lugar, como a linha {value}.',
+    'Over a thousand lines have unclosed or misplaced quotation marks, such as line {value}.',
+  ],
   workbook_too_large: [
     'A planilha é grande demais depois de descompactada. Salve-a como CSV.',
     'The workbook is too large once unpacked. Save it as CSV.',

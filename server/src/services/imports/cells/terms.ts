@@ -11,7 +11,7 @@ import type { Cell, CellParser } from './cell';
 function buildTermKey(text: string): string {
   return normalizeText(text)
     .replace(/(?<=[a-z]{3})s(?![a-z])/g, '')
-    .replace(/[ _/&]|-(?!\d)/g, '');
+    .replace(/[ _/&]|[-.](?!\d)/g, '');
 }
 
 function createTermParser<Value>(cause: RowCause, entries: [Value, string[]][]): CellParser<Value> {

@@ -2,7 +2,7 @@ import { isValidCpf } from '@brazilian-utils/brazilian-utils/is-valid-cpf';
 import { nameField } from '@buriti/contracts/fields';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createLineParser, parseCode, parseCpf, parseEmail } from './text';
+import { createLineParser, parseCode, parseCpf, parseEmail, parseTussCode } from './text';
 
 const anyCpf = fc
   .nat(999_999_999)
@@ -53,6 +53,12 @@ describe('parseEmail', () => {
 describe('parseCode', () => {
   it('refuses a code that a spreadsheet turned into a date', () => {
     expect(() => parseCode(new Date('2030-01-02'))).toThrow('unexpected_date');
+  });
+});
+
+describe('parseTussCode', () => {
+  it.each([10_101_012, '1.01.01.01-2', '10 101 012', '10101012.0'])('reads %s', (cell) => {
+    expect(parseTussCode(cell)).toBe('10101012');
   });
 });
 

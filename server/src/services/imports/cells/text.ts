@@ -1,10 +1,11 @@
 import { cpfField, emailField } from '@buriti/contracts/fields';
-import { catalogueCodeField } from '@buriti/contracts/staff/catalogue';
+import { catalogueCodeField, offerInput } from '@buriti/contracts/staff/catalogue';
 import type * as z from 'zod';
 import { RowError } from '../importErrors';
 import { validateField, type Cell, type CellParser } from './cell';
 
 const CPF_LENGTH = 11;
+const FLOAT_NOTATION = /^(\d+)(?:\.0|,00?)$/;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 // A lost character; UTF-8 read as Windows-1252 ("SÃ£o"); a DOS or Mac code page read as Windows-1252 ("S‹o").
 const GARBLED_TEXT =
@@ -39,10 +40,17 @@ export function parseCode(cell: Cell): string {
   return validateField(catalogueCodeField, convertToIdentifier(cell));
 }
 
+/** Search matches the eight bare digits, and tables often print them as 1.01.01.01-2. */
+export function parseTussCode(cell: Cell): string | null {
+  const text = convertToIdentifier(cell).replace(FLOAT_NOTATION, '$1');
+  const digits = text.replace(/[\s.,-]/g, '');
+  return validateField(offerInput.shape.tussCode, /^\d{8}$/.test(digits) ? digits : text);
+}
+
 /** Restores the leading zeros that a spreadsheet dropped. The check digits must still match. */
 export function parseCpf(cell: Cell): string {
   const digits = convertToIdentifier(cell)
-    .replace(/^(\d+)(?:\.0|,00?)$/, '$1')
+    .replace(FLOAT_NOTATION, '$1')
     .replace(/[\s./\u2010-\u2014-]/g, '');
   return validateField(cpfField, digits.padStart(CPF_LENGTH, '0'));
 }

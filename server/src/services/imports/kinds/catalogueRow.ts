@@ -2,7 +2,7 @@ import { getDefaultTimeZone } from '@buriti/contracts/rules/timeZones';
 import { offerInput, providerInput } from '@buriti/contracts/staff/catalogue';
 import { createMoneyParser, parseLatitude, parseLongitude } from '../cells/numbers';
 import { parseBoolean, parseCategory, parseCity, parseStateCode, parseTimeZone } from '../cells/terms';
-import { createLineParser, createParagraphParser, parseCode } from '../cells/text';
+import { createLineParser, createParagraphParser, parseCode, parseTussCode } from '../cells/text';
 import type { RowReader } from '../reader/rowReader';
 
 const parseProviderName = createLineParser(providerInput.shape.name);
@@ -11,7 +11,6 @@ const parseNeighbourhood = createLineParser(providerInput.shape.neighbourhood);
 const parsePhone = createLineParser(providerInput.shape.phone);
 const parseServiceName = createLineParser(offerInput.shape.name);
 const parseSpecialty = createLineParser(offerInput.shape.specialty);
-const parseTussCode = createLineParser(offerInput.shape.tussCode);
 const parseDescription = createParagraphParser(offerInput.shape.description);
 const parsePrepNotes = createParagraphParser(offerInput.shape.prepNotes);
 const parsePrivatePrice = createMoneyParser(offerInput.shape.privatePriceCents);
@@ -43,7 +42,7 @@ export function parseCatalogueRow(row: RowReader) {
     prep_notes: row.readOptional('preparo', parsePrepNotes, ''),
     financeable: row.readOptional('financiavel', parseBoolean, false),
     surgery_type_code: row.readOptional('tipo_cirurgia', parseCode, ''),
-    tuss_code: row.readOptional('codigo_tuss', (cell) => parseTussCode(parseCode(cell)), ''),
+    tuss_code: row.readOptional('codigo_tuss', parseTussCode, ''),
     walk_in: row.readOptional('sem_horario', parseBoolean, false),
   };
 }

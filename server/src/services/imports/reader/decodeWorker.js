@@ -7,14 +7,13 @@ import { parentPort, workerData } from 'node:worker_threads';
 const BATCH_ROW_COUNT = 500;
 const TEXT_ENCODINGS = ['utf-8', 'windows-1252', 'utf-16', 'utf-16-le', 'utf-16-be'];
 
-async function decodeText(bytes) {
-  const [{ default: iconv }, { chardet }] = await Promise.all([import('iconv-lite'), import('jschardet')]);
+async function detectEncoding(bytes) {
+  const { chardet } = await import('jschardet');
   // By default the detector samples only 200 kB, and takes short Portuguese text for a Baltic code page.
-  const options = { maxBytes: bytes.length, includeEncodings: TEXT_ENCODINGS };
-  return iconv.decode(bytes, chardet.detect(bytes, options).encoding);
+  return chardet.detect(bytes, { maxBytes: bytes.length, includeEncodings: TEXT_ENCODINGS }).encoding;
 }
 
-async function decodeWorkbook(bytes) {
+async function readWorkbook(bytes) {
   const { default: readExcelFile } = await import('read-excel-file/node');
   return (await readExcelFile(bytes)).map(({ sheet, data }) => {
     // Serialized separately, so that the main thread can deserialize one batch at a time.
@@ -26,6 +25,6 @@ async function decodeWorkbook(bytes) {
   });
 }
 
-const { format, bytes } = workerData;
-const decode = format === 'workbook' ? decodeWorkbook : decodeText;
-parentPort.postMessage(await decode(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength)));
+const { task, bytes } = workerData;
+const runTask = { detectEncoding, readWorkbook }[task];
+parentPort.postMessage(await runTask(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength)));

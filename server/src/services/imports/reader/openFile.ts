@@ -6,8 +6,8 @@ import {
 import { fileTypeFromBuffer } from 'file-type';
 import { FileError } from '../importErrors';
 import { listCsvTables } from './csv';
-import { decodeFile } from './decodeFile';
 import { createHeaderMatcher, type Header, type HeaderMatcher } from './header';
+import { runWorkerTask } from './runWorkerTask';
 import type { Table } from './table';
 import { listSheetTables } from './xlsx';
 
@@ -32,8 +32,9 @@ async function listTables(bytes: Buffer): Promise<Table[]> {
   if (fileType?.ext === 'zip') return listSheetTables(bytes);
   // Both .xls and password-protected .xlsx files are Compound File Binary containers.
   if (fileType?.ext === 'cfb') throw new FileError('legacy_workbook');
-  if (fileType?.ext === 'pdf') throw new FileError('unsupported_format');
-  return listCsvTables(await decodeFile('text', bytes));
+  const encoding = await runWorkerTask('detectEncoding', bytes);
+  if (encoding === null) throw new FileError('unsupported_format');
+  return listCsvTables(bytes, encoding);
 }
 
 /** Returns the first complete header of `table`, or else the row that lacks the fewest columns. */

@@ -4,8 +4,8 @@ import type { Refusal } from '@buriti/contracts/staff/imports';
 import { isBlankCell, type Cell } from '../cells/cell';
 import { FileError, RowError } from '../importErrors';
 import type { ImportFile } from './openFile';
-import { RowReader } from './rowReader';
-import { hasShiftedColumns, isFooterRow } from './rowShape';
+import { RowReader, type ParseCache } from './rowReader';
+import { hasShiftedColumns, isFooterRow, isTotalRow } from './rowShape';
 import type { SourceRow } from './table';
 
 type RowResult<Values> =
@@ -19,6 +19,7 @@ export async function* readRecords<Values>(
   parseRow: (row: RowReader) => Values,
 ): AsyncGenerator<RowResult<Values>[]> {
   const titleRows = new Set<string>();
+  const parseCache: ParseCache = new Map();
   let header = file.header;
   let dataRowCount = 0;
 
@@ -38,11 +39,16 @@ export async function* readRecords<Values>(
   }
 
   function readRow(row: SourceRow): RowResult<Values> {
+    if (isTotalRow(row.cells)) return { status: 'skipped' };
     try {
       if (row.hasQuoteError) throw new RowError('unclosed_quote');
       if (hasShiftedColumns(row.cells, header.width, file.table.delimiter))
         throw new RowError('shifted_columns');
-      return { status: 'parsed', line: row.line, values: parseRow(new RowReader(header, row.cells)) };
+      return {
+        status: 'parsed',
+        line: row.line,
+        values: parseRow(new RowReader(header, row.cells, parseCache)),
+      };
     } catch (error) {
       if (error instanceof RowError) return classifyFailedRow(row, error);
       throw error;
@@ -57,6 +63,7 @@ export async function* readRecords<Values>(
     }
     dataRowCount += results.filter(({ status }) => status !== 'skipped').length;
     if (dataRowCount > MAX_IMPORT_ROWS) throw new FileError('too_many_rows', String(MAX_IMPORT_ROWS));
+    parseCache.clear();
     yield results;
     await setImmediate();
   }

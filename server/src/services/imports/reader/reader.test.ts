@@ -70,6 +70,14 @@ describe('CSV files', () => {
     expect(await readRows(`sep=;\n${page}${page}Total;20;\n`)).toEqual(['5: a|10|A', '10: a|10|A']);
   });
 
+  it('skips a total that would pass for a row', async () => {
+    expect(await readRows('tipo_cirurgia;premio\na;10\nTotal;10')).toEqual(['2: a|10|']);
+  });
+
+  it('removes the markers that force a cell to be text', async () => {
+    expect(await readRows(`tipo_cirurgia;premio\n="007";1\n'008;2`)).toEqual(['2: 007|1|', '3: 008|2|']);
+  });
+
   it('does not take a faulty row for a footer because of its first word', async () => {
     expect(await readRows('nome;premio;tipo_cirurgia\nTotal de joelho;;joelho')).toEqual(['2: required']);
   });
@@ -110,7 +118,7 @@ describe('CSV files', () => {
     const anyRows = fc.array(fc.tuple(cell, cell, cell), { minLength: 50, maxLength: 150 });
     fc.assert(
       fc.property(anyRows, (rows) => {
-        const [semicolonTable] = listCsvTables(Papa.unparse(rows, { delimiter: ';' }));
+        const [semicolonTable] = listCsvTables(Buffer.from(Papa.unparse(rows, { delimiter: ';' })), 'utf-8');
         let nextLine = 1;
         const expected = rows.map((cells) => {
           const line = nextLine;
@@ -167,6 +175,11 @@ describe('unreadable files', () => {
     ],
     ['a line of 2 MB', 'line_too_long', () => ';'.repeat(2 * 2 ** 20)],
     ['too many rows', 'too_many_rows', () => `tipo_cirurgia;premio\n${'a;1\n'.repeat(MAX_IMPORT_ROWS + 1)}`],
+    [
+      '1,001 misplaced quotes',
+      'too_many_quote_errors',
+      () => `tipo_cirurgia;premio\n${'"a"b;1\n'.repeat(1001)}`,
+    ],
     ['too many bytes', 'file_too_large', () => new Uint8Array(MAX_IMPORT_BYTES + 1)],
   ])('refuses %s as %s', async (_description, expectedCode, buildContent) => {
     await expect(readRows(await buildContent())).rejects.toMatchObject({ code: expectedCode });

@@ -1,6 +1,7 @@
 import { normalizeText } from '@buriti/contracts/rules/text';
 import { isBlankCell, type Cell } from '../cells/cell';
 
+const TOTAL_LABEL = /^\s*((sub|grand )?tota(l|is|ls)( geral)?|soma|sum)[\s:]*$/i;
 const FOOTER_PATTERNS = [
   /^((sub|grand )?tota(l|is|ls)|soma|sum|count|contagem)( geral| (de|of) [a-z ]+| [a-z]+(?=:))?( ?[:=].*| [\d.,]+.*)?$/,
   /^((relatorio|arquivo|report) )?(gerad|emitid|exportad|impress|extraid|atualizad|generated|exported|printed)[oa]?\b/,
@@ -10,6 +11,12 @@ const FOOTER_PATTERNS = [
   /^(fim d[oa]|end of) /,
   /^(#|\*+|\/\/) |^[-=_*+ ]+$/,
 ];
+
+/** Whether a row is only "Total" and a number. In a file of two columns it would otherwise pass for data. */
+export function isTotalRow(cells: Cell[]): boolean {
+  const hasLabel = cells.some((cell) => typeof cell === 'string' && TOTAL_LABEL.test(cell));
+  return hasLabel && cells.filter((cell) => !isBlankCell(cell)).length === 2 && isFooterRow(cells);
+}
 
 /** Whether a row is a report's total, note or rule: a known phrase, with at most numbers beside it. */
 export function isFooterRow(cells: Cell[]): boolean {

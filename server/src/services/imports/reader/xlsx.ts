@@ -1,7 +1,7 @@
 import { deserialize } from 'node:v8';
 import type { Cell } from '../cells/cell';
-import { decodeFile } from './decodeFile';
 import { inspectWorkbook } from './inspectWorkbook';
+import { runWorkerTask } from './runWorkerTask';
 import type { SourceRow, Table } from './table';
 
 function* readSheetBatches(
@@ -23,7 +23,7 @@ function* readSheetBatches(
 
 export async function listSheetTables(bytes: Buffer): Promise<Table[]> {
   const entries = await inspectWorkbook(bytes);
-  const sheets = await decodeFile('workbook', bytes);
+  const sheets = await runWorkerTask('readWorkbook', bytes);
   return sheets.map(({ name, batches }, index) => {
     // Spreadsheet programs number the entries in tab order when they save.
     const entry = entries.get(`xl/worksheets/sheet${index + 1}.xml`);
