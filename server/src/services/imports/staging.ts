@@ -56,6 +56,7 @@ export async function stageRows(trx: Knex.Transaction, file: ImportFile, importe
   // The client of a transaction always returns the transaction's own connection.
   const connection = (await (trx.client as Knex.Client).acquireConnection()) as pg.Client;
   await pipeline(generateCopyText, connection.query(copyFrom('copy import_rows from stdin')));
+  await trx.raw('create unique index on import_rows (line)');
   return { refusals, skippedCount };
 }
 

@@ -8,12 +8,15 @@ import { RowReader, type ParseCache } from './rowReader';
 import { hasShiftedColumns, isFooterRow, isTotalRow } from './rowShape';
 import type { SourceRow } from './table';
 
+// How many rows are parsed in one turn of the event loop, so that other requests wait only milliseconds.
+const ROWS_PER_TURN = 100;
+
 type RowResult<Values> =
   | { status: 'parsed'; line: number; values: Values }
   | { status: 'refused'; refusal: Refusal; cells: Cell[] }
   | { status: 'skipped' };
 
-/** Parses the rows below the header, in batches, and yields to the event loop between batches. */
+/** Parses the rows below the header, in batches. */
 export async function* readRecords<Values>(
   file: ImportFile,
   parseRow: (row: RowReader) => Values,
@@ -57,15 +60,15 @@ export async function* readRecords<Values>(
 
   for (const batch of file.table.readBatches()) {
     const results: RowResult<Values>[] = [];
-    for (const row of batch) {
+    for (const [index, row] of batch.entries()) {
       if (row.line <= file.headerLine) titleRows.add(row.cells.join());
       else if (!row.cells.every(isBlankCell)) results.push(readRow(row));
+      if (index % ROWS_PER_TURN === 0) await setImmediate();
     }
     dataRowCount += results.filter(({ status }) => status !== 'skipped').length;
     if (dataRowCount > MAX_IMPORT_ROWS) throw new FileError('too_many_rows', String(MAX_IMPORT_ROWS));
     parseCache.clear();
     yield results;
-    await setImmediate();
   }
   if (dataRowCount === 0) throw new FileError('no_rows');
 }
