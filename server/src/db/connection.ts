@@ -40,6 +40,8 @@ export function createDatabase(settings: DatabaseSettings, statementTimeoutMs = 
     client: 'pg',
     connection: {
       ...getClientConfig(settings.DATABASE_URL),
+      // JIT compilation takes longer than any of these queries runs.
+      options: '-c jit=off',
       statement_timeout: statementTimeoutMs,
       idle_in_transaction_session_timeout: statementTimeoutMs === 0 ? 0 : IDLE_TRANSACTION_TIMEOUT_MS,
     },

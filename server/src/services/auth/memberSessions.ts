@@ -22,15 +22,16 @@ interface SessionRow {
   active: boolean;
 }
 
+// The subselects hide the parameters from the planner, which would otherwise plan every call anew.
 const selectSessions = defineStatement<{ tokenHashes: string[]; now: Date }, SessionRow>(
   'select_member_sessions',
   `select token_number, sessions.id as session_id, sessions.expires_at, members.id as member_id,
      members.role, members.name is not null as has_profile, eligibility.active
-   from unnest(cast(:tokenHashes as text[])) with ordinality as tokens (hex_hash, token_number)
+   from unnest((select cast(:tokenHashes as text[]))) with ordinality as tokens (hex_hash, token_number)
    join member_sessions sessions on sessions.token_hash = decode(hex_hash, 'hex')
    join members on members.id = sessions.member_id
    join eligibility using (cpf, employer_id)
-   where sessions.expires_at > :now`,
+   where sessions.expires_at > (select cast(:now as timestamptz))`,
 );
 
 export async function createMemberSession(
