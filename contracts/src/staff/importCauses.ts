@@ -98,6 +98,7 @@ const ROW_CAUSES = {
     'O horário {value} foi cancelado na agenda.',
     'The slot at {value} was cancelled in the agenda.',
   ],
+  closed_day: ['O prestador marcou {value} como dia fechado.', 'The provider is closed on {value}.'],
   capacity_below_booked: [
     'É menor que o número de vagas já agendadas ou reservadas: {value}.',
     'Is lower than the number of seats already booked or held: {value}.',

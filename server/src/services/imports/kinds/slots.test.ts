@@ -86,6 +86,11 @@ describe('slots that cannot be opened', () => {
     expect((await importSlots(`${LOCAL_TIME};1`)).refusals).toMatchObject([{ cause: 'walk_in_offer' }]);
   });
 
+  it('refuses a day on which the provider is closed', async () => {
+    await stack.db('closed_days').insert({ provider_id: offer.provider_id, day: `${YEAR}-03-25` });
+    expect((await importSlots(`${LOCAL_TIME};1`)).refusals).toMatchObject([{ cause: 'closed_day' }]);
+  });
+
   it('refuses a slot that the provider cancelled', async () => {
     await createSlot(stack, offer.id, { starts_at: STARTS_AT, cancelled_at: stack.clock.now() });
     expect((await importSlots(`${LOCAL_TIME};1`)).refusals).toMatchObject([{ cause: 'cancelled_slot' }]);

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { capacityField } from '@buriti/contracts/staff/agenda';
 import type { Clock } from '../../../config/clock';
 import { buildTakenSeatsSql } from '../../bookings/availability';
 import { parseDate, parseTime } from '../cells/dates';
@@ -8,7 +8,7 @@ import type { Importer } from '../importer';
 import type { RowReader } from '../reader/rowReader';
 import { lockImportScope, refuseRows, type RefusalRule } from '../staging';
 
-const parseCapacity = createIntegerParser(z.int().min(0).max(1000));
+const parseCapacity = createIntegerParser(capacityField);
 
 function parseSlotRow(row: RowReader) {
   // The date is read first, so that no other fault in the row hides a month-first date.
@@ -69,6 +69,14 @@ const REFUSAL_RULES: RefusalRule[] = [
     cause: 'cancelled_slot',
     column: 'hora',
     sql: buildRuleSql(DATE_TIME_TEXT, 'slots.cancelled_at is not null'),
+  },
+  {
+    cause: 'closed_day',
+    column: 'data',
+    sql: buildRuleSql(
+      DATE_TEXT,
+      '(staged.provider_id, date(local_time)) in (select provider_id, day from closed_days)',
+    ),
   },
   {
     cause: 'past_slot',
