@@ -2,6 +2,7 @@ import type { Endpoint, EndpointInput } from '@buriti/contracts/endpoint';
 import { useMutation } from '@tanstack/react-query';
 import { toast } from 'sonner';
 import { useErrorMessage } from '../hooks/useErrorMessage';
+import { ApiError, type ApiErrorCode } from './ApiError';
 import { fetchFile, type UploadInput } from './client';
 
 const OBJECT_URL_TTL_MS = 60_000;
@@ -14,11 +15,20 @@ function saveFile(file: File): void {
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_TTL_MS);
 }
 
-/** Fetches the file before saving it, so that a refusal becomes a toast and not a saved error body. */
-export function useDownload<E extends Endpoint>(endpoint: E) {
+/**
+ * Fetches the file before saving it, so that a refusal becomes a toast and not a saved error body.
+ * `messages` overrides the toast's text by error code.
+ */
+export function useDownload<E extends Endpoint>(
+  endpoint: E,
+  messages: Partial<Record<ApiErrorCode, string>> = {},
+) {
   const getErrorMessage = useErrorMessage();
   return useMutation({
     mutationFn: async (input: EndpointInput<E> & UploadInput) => saveFile(await fetchFile(endpoint, input)),
-    onError: (error) => toast.error(getErrorMessage(error)),
+    onError: (error) => {
+      const message = error instanceof ApiError ? messages[error.code] : undefined;
+      toast.error(message ?? getErrorMessage(error));
+    },
   });
 }
