@@ -1,9 +1,11 @@
+import { expect } from '@playwright/test';
+import { listLogLeaks } from '../../support/logLeaks';
 import { startTestStack, type TestStack } from '../../support/stack';
 import { startAppServer } from './appServer';
 import { test as baseTest } from './browserErrors';
 import { PhoneApp } from './phoneApp';
 
-export { expect } from '@playwright/test';
+export { expect };
 
 interface AppFixtures {
   /** Extra server settings, set with `test.use`. */
@@ -41,6 +43,7 @@ export const test = baseTest.extend<AppFixtures, { appUrl: string }>({
     // An open page would log the server's shutdown as failed requests.
     await Promise.all(context.pages().map((page) => page.close()));
     await stack.stop();
+    expect(listLogLeaks(stack.logLines), 'personal data in the server log').toEqual([]);
   },
 
   app: ({ page, appUrl, stack }, use) => use(new PhoneApp(page, appUrl, stack.url)),

@@ -17,6 +17,8 @@ interface ConfirmDialogProps {
   danger?: boolean;
   /** The confirmed action is running, so the dialog cannot be dismissed. */
   busy?: boolean;
+  /** Only the two buttons close the dialog: a tap on the backdrop and the back button do nothing. */
+  requiresChoice?: boolean;
   onConfirm: () => unknown;
   onDismiss: () => void;
   children?: ReactNode;
@@ -28,7 +30,7 @@ export function ConfirmDialog({ visible, title, busy = false, ...props }: Confir
   if (!visible) return null;
 
   function handleDismiss() {
-    if (!busy) props.onDismiss();
+    if (!busy && !props.requiresChoice) props.onDismiss();
   }
 
   return (
@@ -49,7 +51,7 @@ export function ConfirmDialog({ visible, title, busy = false, ...props }: Confir
             variant="tonal"
             label={props.cancelLabel ?? t('common.actions.cancel')}
             disabled={busy}
-            onPress={handleDismiss}
+            onPress={props.onDismiss}
           />
           <Button
             variant={props.danger ? 'danger' : 'primary'}
