@@ -4,6 +4,8 @@ import { createOffer, createProvider, createSlot } from '../../support/factories
 import { getOfferCards, listOfferLabels, openSearch, searchFromHome } from '../support/appSearch';
 import { expect, test } from '../support/appTest';
 import { checkScreen } from '../support/checkScreen';
+import type { PhoneApp } from '../support/phoneApp';
+import { readPhoneDatabase } from '../support/phoneDatabase';
 
 const CARDIOLOGISTS = [
   { priceCents: 11_000, name: 'Instituto Paineira', neighbourhood: 'Tatuapé', lat: -23.5402, lng: -46.5764 },
@@ -22,6 +24,16 @@ async function expectProviderOrder(page: Page, providerNames: string[]): Promise
   await expect
     .poll(() => listOfferLabels(page))
     .toEqual(providerNames.map((name) => expect.stringContaining(name)));
+}
+
+/** Returns the content of the app's SQLite file, once it contains `expectedText`. */
+async function waitForCachedText(app: PhoneApp, expectedText: string): Promise<string> {
+  let content = '';
+  await expect(async () => {
+    content = (await readPhoneDatabase(app)).toString();
+    expect(content).toContain(expectedText);
+  }).toPass();
+  return content;
 }
 
 test.beforeEach(async ({ stack, app }) => {
@@ -70,6 +82,16 @@ test.describe('with location granted', () => {
     await expectProviderOrder(page, ['Paineira', 'Jatobá', 'Aroeira']);
     await expect(page.getByText('Tatuapé · 1,1 km')).toBeVisible();
     await checkScreen(page, 'search-by-distance');
+  });
+
+  test('caches offers without the search words or the position', async ({ page, app, stack }) => {
+    await searchFromHome(page, 'medico do coracao');
+    await expectProviderOrder(page, ['Aroeira', 'Jatobá', 'Paineira']);
+    // Only the search by distance returns the new name, so finding it proves that this search was cached.
+    await stack.db('providers').where({ name: 'Instituto Paineira' }).update({ name: 'Instituto Cedro' });
+    await page.getByRole('radio', { name: 'Mais perto' }).click();
+
+    expect(await waitForCachedText(app, 'Instituto Cedro')).not.toMatch(/coracao|23\.5502/);
   });
 });
 
@@ -142,6 +164,7 @@ test('loads further pages while scrolling', async ({ page, stack }) => {
 test('finds offers already seen after an offline restart', async ({ page, app }) => {
   await searchFromHome(page, 'cardiologista');
   await expectProviderOrder(page, ['Aroeira', 'Jatobá', 'Paineira']);
+  await waitForCachedText(app, 'Centro Jatobá');
   await app.setOffline(true);
   await page.reload();
 

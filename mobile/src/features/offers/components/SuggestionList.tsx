@@ -5,6 +5,7 @@ import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { CATEGORY_ICONS } from '../../../theme/categoryIcons';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { useSuggestions } from '../hooks/useSuggestions';
 import type { SearchFilters } from '../searchCriteria';
@@ -22,6 +23,9 @@ export function SuggestionList({ searchText, filters, onSelect }: SuggestionList
 
   return (
     <Card style={styles.card}>
+      <Text variant="small" color="textSecondary" style={styles.title}>
+        {t('offers.search.suggestions')}
+      </Text>
       {suggestions.map(({ text, category }) => (
         <Touchable
           key={`${category}:${text}`}
@@ -29,10 +33,11 @@ export function SuggestionList({ searchText, filters, onSelect }: SuggestionList
           onPress={() => onSelect(text)}
           style={styles.row}
         >
-          <Icon name="search-outline" size={17} color="textSecondary" />
+          <Icon name={CATEGORY_ICONS[category]} size={18} />
           <Text numberOfLines={2} style={styles.text}>
             {text}
           </Text>
+          <Icon name="arrow-forward" size={16} color="textSecondary" />
         </Touchable>
       ))}
     </Card>
@@ -41,6 +46,7 @@ export function SuggestionList({ searchText, filters, onSelect }: SuggestionList
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.xs },
+  title: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
