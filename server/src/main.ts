@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { systemClock } from './config/clock';
 import { createLogger } from './config/logger';
 import { ConfigurationError, readSettings } from './config/settings';
+import { isDatabaseUnavailable } from './db/errors';
 import { migrateDatabase } from './db/migrate';
 import { loadPaymentAdapter } from './integrations/loadPaymentAdapter';
 import { startServer } from './server';
@@ -32,6 +33,12 @@ async function runServer(): Promise<void> {
   process.on('uncaughtException', (error) => {
     logger.error('uncaught exception', { error });
     process.exit(1);
+  });
+
+  // graphile-worker does not await the query that records a job's result. That job is unlocked and run again.
+  process.on('unhandledRejection', (error) => {
+    if (!isDatabaseUnavailable(error)) throw error;
+    logger.warn('job result was not recorded', { error });
   });
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
