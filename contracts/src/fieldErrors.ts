@@ -15,6 +15,7 @@ export const FIELD_ERRORS = {
   invalid_date: 'is not a valid date',
   future_date: 'is in the future',
   past_date: 'is in the past',
+  closed_day: 'is a day on which the provider is closed',
   invalid_range: 'is before the start of the range',
   invalid_city: 'is not an official city in the form "São Paulo, SP"',
   invalid_code: 'is not a six-digit code',

@@ -1,5 +1,5 @@
 import type { Page } from '@buriti/contracts/endpoint';
-import { idField } from '@buriti/contracts/fields';
+import { dateField, idField } from '@buriti/contracts/fields';
 import type { Knex } from 'knex';
 import * as z from 'zod';
 import { InvalidInputError } from '../errors';
@@ -9,6 +9,7 @@ export const PAGE_SIZE = 20;
 /** A cursor is client input: each schema admits only values that its PostgreSQL type accepts. */
 export const CURSOR_VALUE_SCHEMAS = {
   uuid: idField,
+  date: dateField,
   timestamp: z.iso
     .datetime()
     .max(24)
@@ -44,7 +45,7 @@ export function mapPage<Row, Item>(page: Page<Row>, serializeRow: (row: Row) => 
   return { data: page.data.map((row) => serializeRow(row)), nextCursor: page.nextCursor };
 }
 
-interface SortKey<Row> {
+export interface SortKey<Row> {
   /** A non-null column, qualified if the query has joins. */
   column: string;
   /** The property of a result row that holds the column's value. */

@@ -1,3 +1,4 @@
-import type { JobHandler } from './queue';
+import { extendPatterns } from '../services/agenda/generateSlots';
+import { scheduleJob, type JobHandler } from './queue';
 
-export const agendaJobs: JobHandler[] = [];
+export const agendaJobs: JobHandler[] = [scheduleJob('extend_slot_patterns', '*/5 * * * *', extendPatterns)];
