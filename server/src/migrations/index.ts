@@ -10,6 +10,7 @@ import * as support from './008_support';
 import * as imports from './009_imports';
 import * as agenda from './010_agenda';
 import * as dashboard from './011_dashboard';
+import * as finance from './012_finance';
 
 // A released migration is immutable. Change the schema by appending a new one.
 const MIGRATIONS = {
@@ -24,6 +25,7 @@ const MIGRATIONS = {
   '009_imports': imports,
   '010_agenda': agenda,
   '011_dashboard': dashboard,
+  '012_finance': finance,
 };
 type MigrationName = keyof typeof MIGRATIONS;
 
