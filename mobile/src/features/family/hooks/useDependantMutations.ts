@@ -1,5 +1,6 @@
 import { dependantApi, type Dependant, type DependantInput } from '@buriti/contracts/api/dependants';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { ignoreNotFound } from '../../../api/ignoreNotFound';
 import { queryKeys } from '../../../api/queryKeys';
 import { useApi } from '../../../api/useApi';
 
@@ -38,7 +39,8 @@ export function useDeleteDependant() {
   const api = useApi();
   const updateCachedDependants = useUpdateCachedDependants();
   return useMutation({
-    mutationFn: (id: string) => api.call(dependantApi.deleteDependant, { params: { id } }),
+    mutationFn: (id: string) =>
+      api.call(dependantApi.deleteDependant, { params: { id } }).catch(ignoreNotFound),
     onSuccess: (_response, deletedId) =>
       updateCachedDependants((dependants) => dependants.filter(({ id }) => id !== deletedId)),
   });

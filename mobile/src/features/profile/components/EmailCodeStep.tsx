@@ -10,6 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { Text } from '../../../components/ui/Text';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useMember } from '../../../hooks/useMember';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { showToast } from '../../../store/toastStore';
 import { useRequestEmailCode, useVerifyEmailCode } from '../hooks/useMemberMutations';
@@ -23,13 +24,16 @@ interface EmailCodeStepProps {
 export function EmailCodeStep({ email, onChangeAddress, onVerified }: EmailCodeStepProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const { personalEmail } = useMember();
   const form = useZodForm(emailVerificationInput, { email, code: '' });
   const verifyMutation = useVerifyEmailCode();
   const resendMutation = useRequestEmailCode();
 
   const submitForm = form.handleSubmit((input) => {
     resendMutation.reset();
-    verifyMutation.mutate(input, { onSuccess: onVerified });
+    // If only the response was lost, the code is used up, and a live event has already updated the member.
+    if (personalEmail === email) onVerified();
+    else verifyMutation.mutate(input, { onSuccess: onVerified });
   });
 
   function resendCode(): void {

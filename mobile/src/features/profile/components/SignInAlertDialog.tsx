@@ -14,6 +14,7 @@ export function SignInAlertDialog() {
   return (
     <ConfirmDialog
       visible
+      requiresChoice
       title={t('profile.signInAlert.title')}
       message={t('profile.signInAlert.message', {
         deviceName: alert.deviceName ?? t('profile.sessions.unnamedDevice'),

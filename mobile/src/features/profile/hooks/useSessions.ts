@@ -1,5 +1,6 @@
 import { accountApi } from '@buriti/contracts/api/account';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { ignoreNotFound } from '../../../api/ignoreNotFound';
 import { queryKeys } from '../../../api/queryKeys';
 import { useApi } from '../../../api/useApi';
 import { usePagedQuery } from '../../../api/usePagedQuery';
@@ -19,7 +20,7 @@ export function useEndSession() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (id: string) => api.call(accountApi.endSession, { params: { id } }),
+    mutationFn: (id: string) => api.call(accountApi.endSession, { params: { id } }).catch(ignoreNotFound),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: SESSION_LIST_KEY }),
   });
 }
