@@ -57,7 +57,7 @@ export const offerInput = z.object({
 export type OfferInput = z.infer<typeof offerInput>;
 
 /** Whether members see an offer, or else why they do not. */
-export const offerVisibilitySchema = z.enum(['visible', 'inactive', 'zero_price', 'above_private_price']);
+const offerVisibilitySchema = z.enum(['visible', 'inactive', 'zero_price', 'above_private_price']);
 export type OfferVisibility = z.infer<typeof offerVisibilitySchema>;
 
 const staffOfferSchema = z.object({

@@ -13,7 +13,7 @@ export interface Period {
   to: string;
 }
 
-export function countPeriodDays({ from, to }: Period): number {
+function countPeriodDays({ from, to }: Period): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
 }
 

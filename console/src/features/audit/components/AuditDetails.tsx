@@ -1,4 +1,3 @@
-import { dateField } from '@buriti/contracts/fields';
 import type { AuditEntry } from '@buriti/contracts/staff/audit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
@@ -9,7 +8,7 @@ type TextsByName = Record<string, string | undefined>;
 /** Lists the details that have a text under `audit.details`. Others are omitted, so that no raw key shows. */
 export function AuditDetails({ details }: { details: Details }) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatNumber } = useFormat();
+  const { formatMoney, formatNumber } = useFormat();
   const labels = t('audit.details', { returnObjects: true });
   const enumTexts: TextsByName = {
     ...t('enums.staffRole', { returnObjects: true }),
@@ -22,7 +21,7 @@ export function AuditDetails({ details }: { details: Details }) {
     if (value === null) return t('audit.none');
     if (typeof value === 'boolean') return value ? t('common.yes') : t('common.no');
     if (typeof value === 'number') return name.endsWith('Cents') ? formatMoney(value) : formatNumber(value);
-    return dateField.safeParse(value).success ? formatDate(value) : enumTexts[value];
+    return enumTexts[value];
   }
 
   const lines = Object.entries(labels).flatMap(([name, label]) => {
