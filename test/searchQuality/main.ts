@@ -6,6 +6,7 @@ import type { DatabaseContext } from '@buriti/server/context';
 import { createDatabase } from '@buriti/server/db/connection';
 import { searchOffers } from '@buriti/server/services/search/searchOffers';
 import { createMigratedDatabase } from '../support/database';
+import { FRESH_QUERIES } from './freshQueries';
 import { QUERIES, type LabelledQuery } from './queries';
 import { loadTussCatalogue } from './tussCatalogue';
 
@@ -15,7 +16,11 @@ const SHUFFLE_SEED = 'buriti';
 function splitQueries(): Record<string, LabelledQuery[]> {
   const getSortKey = ([text]: LabelledQuery) => hash('sha256', `${SHUFFLE_SEED} ${text}`);
   const shuffled = [...QUERIES].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
-  return { tuning: shuffled.slice(0, shuffled.length / 2), 'held-out': shuffled.slice(shuffled.length / 2) };
+  return {
+    tuning: shuffled.slice(0, shuffled.length / 2),
+    'held-out': shuffled.slice(shuffled.length / 2),
+    fresh: FRESH_QUERIES,
+  };
 }
 
 async function evaluateQuery(context: DatabaseContext, [text, intended, related]: LabelledQuery) {

@@ -38,9 +38,9 @@ const TABLES = `
   create index search_entries_service_city_index on search_entries (service_id, city, price_cents, offer_id)
     include (position);
   create index search_entries_category_index on search_entries (category, price_cents, offer_id)
-    include (service_id);
+    include (service_id, position);
   create index search_entries_category_city_index on search_entries (category, city, price_cents, offer_id)
-    include (service_id);
+    include (service_id, position);
   create index search_entries_provider_index on search_entries (provider_id, price_cents, offer_id)
     include (service_id, category);
 

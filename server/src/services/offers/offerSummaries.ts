@@ -11,6 +11,12 @@ export type OfferSummaryRow = Omit<OfferRow, 'code' | 'description' | 'tuss_code
     next_slot_epoch: number | null;
   };
 
+// The subquery hides the time from the planner, which would otherwise replan every execution.
+const BOOKABLE_SLOT_SQL = buildBookableSlotSql('slots').replaceAll(
+  ':now',
+  '(select cast(:now as timestamptz))',
+);
+
 /** The columns of OfferSummaryRow, for a query that joins `offers` and `providers` and binds `:now`. */
 export const OFFER_SUMMARY_COLUMNS = `offers.id, offers.provider_id, offers.category, offers.name,
   offers.specialty, offers.private_price_cents, offers.member_price_cents, offers.prep_notes,
@@ -20,7 +26,7 @@ export const OFFER_SUMMARY_COLUMNS = `offers.id, offers.provider_id, offers.cate
   ${buildInsurancePremiumSql('offers')} as insurance_premium_cents,
   case when not offers.walk_in then (
     select date_part('epoch', slots.starts_at) from slots
-    where slots.offer_id = offers.id and ${buildBookableSlotSql('slots')}
+    where slots.offer_id = offers.id and ${BOOKABLE_SLOT_SQL}
     order by slots.starts_at limit 1
   ) end as next_slot_epoch`;
 

@@ -26,7 +26,7 @@ const selectOffered = defineOfferedServicesStatement('select_offered_services', 
 const selectOfferedInCity = defineOfferedServicesStatement(
   'select_offered_services_in_city',
   `where category = 'telemedicine'
-     or (select true from search_entries where service_id = id and city = :city limit 1)`,
+     or (select true from search_entries where service_id = id and city = (select cast(:city as text)) limit 1)`,
 );
 
 /** Orders by tier, then shortest name first, since the plain form of a service has the shortest name. */

@@ -9,7 +9,7 @@ import { matchQuery, type MatchTier } from './matching/matchQuery';
 import { getSearchStatement, NO_DISTANCE, type SearchShape } from './searchStatement';
 
 /** Above this many keys, one filtered scan for each category is cheaper than one index probe for each key. */
-const MAX_KEY_COUNT = 100;
+const MAX_KEY_COUNT = 50;
 const UNRESTRICTED_TIER: MatchTier = { key: 0, services: null, providers: null };
 
 const cursorSchema = z
@@ -69,6 +69,7 @@ async function fetchTierPage(
     filtersServices: tier.services !== null && keyColumn !== 'service_id',
     filtersProviders: tier.providers !== null && keyColumn !== 'provider_id',
     filtersCity: query.city !== undefined,
+    includesRemote: remoteKeys.length > 0,
     sortsByDistance: query.sort === 'distance',
   });
   const [row] = await selectOffers(db, {
@@ -82,6 +83,7 @@ async function fetchTierPage(
     lng: query.lng ?? 0,
     afterDistance: position.distance,
     afterPrice: position.price,
+    afterCheapestPrice: position.distance === NO_DISTANCE ? position.price : 0,
     afterId: position.id,
     now: clock.now(),
   });

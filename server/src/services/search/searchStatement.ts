@@ -19,6 +19,7 @@ export interface SearchShape {
   filtersServices: boolean;
   filtersProviders: boolean;
   filtersCity: boolean;
+  includesRemote: boolean;
   sortsByDistance: boolean;
 }
 
@@ -34,13 +35,17 @@ interface SearchBindings {
   lng: number;
   afterDistance: number;
   afterPrice: number;
+  /** `afterPrice` once the pages have reached the offers with no distance, and 0 before. */
+  afterCheapestPrice: number;
   afterId: string;
   now: Date;
 }
 
 export type SearchResultRow = OfferSummaryRow & { distance: number };
 
-// The subquery hides the array's length from the planner, which would otherwise replan every execution.
+// A subquery hides a bound value from the planner, which would otherwise replan every execution.
+const CITY_SQL = '(select cast(:city as text))';
+
 function buildArraySql(binding: keyof SearchBindings, type: string): string {
   return `cast((select cast(:${binding} as ${type}[])) as ${type}[])`;
 }
@@ -61,7 +66,7 @@ function buildOnSiteFilters(shape: SearchShape): string {
   return (
     buildMatchFilters(shape) +
     (shape.keyColumn === 'provider_id' ? buildFilterSql('category', 'onSiteCategories') : '') +
-    (shape.filtersCity ? ' and city = :city' : '')
+    (shape.filtersCity ? ` and city = ${CITY_SQL}` : '')
   );
 }
 
@@ -75,10 +80,7 @@ function buildCheapestSql({ keyColumn }: SearchShape, keys: keyof SearchBindings
   return `select cast(${NO_DISTANCE} as float8) as distance, cheapest.*
     from unnest(${buildArraySql(keys, KEY_TYPES[keyColumn])}) as keys (key), lateral (
       select price_cents, offer_id from search_entries
-      where ${keyColumn} = key${filters} and (price_cents, offer_id) > (
-        (select case when distance = ${NO_DISTANCE} then price_cents else 0 end from previous),
-        (select offer_id from previous)
-      )
+      where ${keyColumn} = key${filters} and (price_cents, offer_id) > ((select cast(:afterCheapestPrice as integer)), :afterId)
       order by price_cents, offer_id limit ${ROW_LIMIT}
     ) cheapest`;
 }
@@ -87,6 +89,9 @@ function buildCheapestSql({ keyColumn }: SearchShape, keys: keyof SearchBindings
 function buildNearestSql(shape: SearchShape): string {
   const { keyColumn } = shape;
   return `with origin as materialized (select get_position(:lat, :lng)),
+    previous (distance, price_cents, offer_id) as materialized (
+      select cast(:afterDistance as float8), cast(:afterPrice as integer), cast(:afterId as uuid)
+    ),
     matches as materialized (
       select position, price_cents, offer_id from search_entries
       where ${keyColumn} = any (${buildArraySql('onSiteKeys', KEY_TYPES[keyColumn])})${buildOnSiteFilters(shape)}
@@ -98,7 +103,7 @@ function buildNearestSql(shape: SearchShape): string {
     union all (
       select distance, cheapest.* from (
         select id, get_position(lat, lng) <-> (table origin) as distance from providers
-        ${shape.filtersCity ? 'where city = :city' : ''}
+        ${shape.filtersCity ? `where city = ${CITY_SQL}` : ''}
       ) nearest, lateral (
         select price_cents, offer_id from search_entries
         where provider_id = nearest.id${buildFilterSql(keyColumn, 'onSiteKeys')}
@@ -116,14 +121,12 @@ function buildSearchSql(shape: SearchShape): string {
   const onSiteSql = shape.sortsByDistance
     ? buildNearestSql(shape)
     : buildCheapestSql(shape, 'onSiteKeys', buildOnSiteFilters(shape));
-  return `with previous (distance, price_cents, offer_id) as materialized (
-      select cast(:afterDistance as float8), cast(:afterPrice as integer), cast(:afterId as uuid)
-    )
-    select ${SEARCH_VERSION_SQL} as version, array_to_json(array(
+  const remoteSql = buildCheapestSql(shape, 'remoteKeys', buildRemoteFilters(shape));
+  return `select ${SEARCH_VERSION_SQL} as version, array_to_json(array(
       select result from (
         select distance, ${OFFER_SUMMARY_COLUMNS}
         from (
-          (${onSiteSql}) union all (${buildCheapestSql(shape, 'remoteKeys', buildRemoteFilters(shape))})
+          select * from (${onSiteSql}) on_site ${shape.includesRemote ? `union all ${remoteSql}` : ''}
           order by distance, price_cents, offer_id limit ${ROW_LIMIT}
         ) page
         join offers on offers.id = page.offer_id

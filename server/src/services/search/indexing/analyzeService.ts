@@ -2,12 +2,13 @@ import type { SearchServiceRow } from '../../../db/tables/catalogue';
 import { isStopWord, splitText, stemWord, tokenizeText } from '../text/tokenize';
 import { QUALIFIER_MARKERS } from '../text/wordLists';
 import { CONSULTATION_KIND, SERVICE_KINDS, type ServiceKind } from '../vocabulary/serviceKinds';
-import { DIRECT, HEAD, MAIN, MAX_CORE_WORD_COUNT, QUALITY_FLAGS } from './postings';
+import { DIRECT, HEAD, IN_CONTEXT, MAIN, MAX_CORE_WORD_COUNT, QUALITY_FLAGS } from './postings';
 import { GENERIC_STEMS, KIND_STEMS, MODIFIER_STEMS } from './vocabulary';
 
 const QUALIFIER_FLAGS = QUALITY_FLAGS & ~MAIN;
+const EXCLUSION = /\b(?:n[aã]o inclui|exceto)\b[^)]*/gi;
 const PARENTHESES = /\([^)]*\)?/g;
-const ACRONYM = /^\([A-Z][A-Z\d-]+\)$/;
+const ACRONYM = /^\([A-Z][A-Z\d]+\)$/;
 const SEGMENT_SEPARATOR = /\s[-–—]\s|[:;]/;
 
 const qualifierMarkers = new Set(QUALIFIER_MARKERS);
@@ -30,7 +31,8 @@ function isCoreWord(word: string): boolean {
  * Gives each word its role. In "RM - Crânio (encéfalo) com contraste", each segment has a head ("rm" and
  * "crânio"), and "encéfalo" and "contraste" are qualifiers.
  */
-function analyzeName(name: string): { words: IndexedWord[]; coreMask: number } {
+function analyzeName(fullName: string): { words: IndexedWord[]; coreMask: number } {
+  const name = fullName.replace(EXCLUSION, '');
   const words: IndexedWord[] = [];
   let coreWordCount = 0;
   for (const segment of name.replace(PARENTHESES, ' ').split(SEGMENT_SEPARATOR)) {
@@ -51,6 +53,8 @@ function analyzeName(name: string): { words: IndexedWord[]; coreMask: number } {
     const flags = ACRONYM.test(text) ? QUALITY_FLAGS | HEAD : QUALIFIER_FLAGS;
     words.push(...tokenizeText(text).map((word) => ({ word, flags })));
   }
+  const excludedWords = tokenizeText(fullName.match(EXCLUSION)?.join(' ') ?? '');
+  words.push(...excludedWords.map((word) => ({ word, flags: QUALIFIER_FLAGS & ~IN_CONTEXT })));
   return { words, coreMask: (1 << coreWordCount) - 1 };
 }
 

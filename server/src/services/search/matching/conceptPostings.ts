@@ -1,12 +1,4 @@
-import {
-  addPosting,
-  DIRECT,
-  HEAD,
-  IN_CONTEXT,
-  intersectPostings,
-  MAIN,
-  type Postings,
-} from '../indexing/postings';
+import { addPosting, DIRECT, HEAD, intersectPostings, MAIN, type Postings } from '../indexing/postings';
 import type { ConceptPostings, SearchIndex } from '../indexing/searchIndex';
 import type { Concept } from '../indexing/vocabulary';
 import { stemWord } from '../text/tokenize';
@@ -45,7 +37,7 @@ function resolveConcept(index: SearchIndex, concept: Concept): ConceptPostings {
   for (const phrase of [...concept.related, ...concept.fallback]) {
     const clearedFlags = concept.fallback.includes(phrase) ? DIRECT : 0;
     for (const [serviceIndex, flags] of findTargetServices(index, phrase)) {
-      addPosting(postings, serviceIndex, (flags | IN_CONTEXT) & ~clearedFlags);
+      addPosting(postings, serviceIndex, flags & ~clearedFlags);
     }
   }
   // A phrase that starts at the head of a name may continue into its qualifier.

@@ -172,7 +172,7 @@ export const BODY_PARTS: ConceptDefinition[] = [
   },
   { terms: 'calcâneo', aliases: 'calcanhar, heel' },
   { terms: 'osso, ósseo', aliases: 'bone', related: 'ortopedista' },
-  { terms: 'articulação, articular', aliases: 'junta, joint', related: 'reumatologista, ortopedista' },
+  { terms: 'articulação', aliases: 'junta, joint', related: 'articular, reumatologista, ortopedista' },
   { terms: 'músculo, muscular', aliases: 'muscle' },
   { terms: 'tendão', aliases: 'tendon' },
   { terms: 'nervo', aliases: 'nerve', related: 'neurologista, eletroneuromiografia' },

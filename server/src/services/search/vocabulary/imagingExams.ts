@@ -8,6 +8,7 @@ export const IMAGING_EXAMS: ConceptDefinition[] = [
   {
     terms: 'tomografia, tc',
     aliases: 'tomografia computadorizada, tomo, tac, ct, ct scan, cat scan, tomography, computed tomography',
+    unrelated: 'segmento adicional, acrescentar',
   },
   {
     terms: 'ultrassom, ultrassonografia, ultrasonografia, ultra-som, ultra-sonografia, ecografia, us, usg',
@@ -16,6 +17,7 @@ export const IMAGING_EXAMS: ConceptDefinition[] = [
   {
     terms: 'raio x, radiografia, rx',
     aliases: 'raio, raiox, raio xis, chapa, x-ray, xray, radiograph, radiography',
+    unrelated: 'planigrafia, incidência adicional',
   },
   { terms: 'mamografia', aliases: 'mamo, raio x da mama, mammogram, mammography' },
   { terms: 'densitometria', aliases: 'dexa, dxa, densidade óssea, bone density, densitometry' },

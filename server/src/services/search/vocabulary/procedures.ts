@@ -44,7 +44,11 @@ export const PROCEDURES: ConceptDefinition[] = [
     terms: 'endoscopia digestiva alta, esofagogastroduodenoscopia, gastroscopia, eda',
     aliases: 'endoscopy, upper endoscopy, gastroscopy',
   },
-  { terms: 'colonoscopia', aliases: 'colono, endoscopia do intestino, colonoscopy' },
+  {
+    terms: 'colonoscopia',
+    aliases: 'colono, endoscopia do intestino, colonoscopy',
+    unrelated: 'colonoscopia virtual',
+  },
   { terms: 'retossigmoidoscopia', aliases: 'sigmoidoscopy' },
   { terms: 'ph-metria, phmetria' },
   { terms: 'manometria', aliases: 'manometry' },

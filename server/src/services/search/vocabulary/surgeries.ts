@@ -4,7 +4,7 @@ export const SURGERIES: ConceptDefinition[] = [
   {
     terms: 'colecistectomia',
     aliases:
-      'cirurgia de vesícula, retirada da vesícula, tirar a vesícula, pedra na vesícula, cálculo biliar, gallstone, gallbladder removal, cholecystectomy',
+      'cirurgia de vesícula, retirada da vesícula, tirar a vesícula, pedra na vesícula, cálculo biliar, gallstone, gallbladder removal, gallbladder surgery, operar a vesícula, operação de vesícula, cholecystectomy',
   },
   { terms: 'apendicectomia', aliases: 'apêndice, apendicite, appendix, appendicitis, appendectomy' },
   { terms: 'herniorrafia, hernioplastia, hérnia' },
@@ -73,7 +73,7 @@ export const SURGERIES: ConceptDefinition[] = [
   {
     terms: 'nefrolitotripsia, ureterorrenolitotripsia, nefrolitotomia, litotripsia, cálculo renal',
     aliases: 'pedra no rim, kidney stone, lithotripsy',
-    related: 'ureterolitotripsia',
+    fallback: 'ureterolitotripsia',
   },
   { terms: 'nefrectomia', aliases: 'retirada do rim, nephrectomy' },
   { terms: 'sling', related: 'incontinência urinária' },
