@@ -45,7 +45,7 @@ export function Table<Row>({ label, rows, columns, getRowKey }: TableProps<Row>)
                   key={header}
                   data-header={isHeaderHidden || index === 0 ? undefined : header}
                   className={clsx(
-                    'items-baseline justify-between gap-4 py-1 before:shrink-0 before:text-muted max-sm:flex max-sm:data-header:text-right max-sm:data-header:before:content-[attr(data-header)] sm:px-3 sm:py-1.5',
+                    'items-baseline justify-between py-1 before:shrink-0 before:text-muted data-header:gap-4 max-sm:flex max-sm:data-header:text-right max-sm:data-header:before:content-[attr(data-header)] sm:px-3 sm:py-1.5',
                     align === 'right' && 'text-right tabular-nums',
                   )}
                 >
