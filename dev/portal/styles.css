@@ -153,3 +153,9 @@ section {
 .disconnected .disconnected-notice {
   display: block;
 }
+header img {
+  border-radius: 14px;
+}
+strong {
+  font-weight: 500;
+}

@@ -3,7 +3,7 @@ import { CATEGORIES, offerApi } from '@buriti/contracts/api/offers';
 import { findCity } from '@buriti/contracts/rules/cities';
 import { STAFF_ROLES } from '@buriti/contracts/staff/session';
 import { tzOffset } from '@date-fns/tz';
-import { addHours } from 'date-fns';
+import { addDays, addHours, formatISO } from 'date-fns';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createMember } from '../../test/support/factories/accounts';
 import { setUpStack } from '../../test/support/setUpStack';
@@ -99,6 +99,19 @@ describe('seeding again', () => {
     await selectFutureSlots('JATOBA-ORTO').delete();
     await seedDatabase(stack);
     expect(await selectFutureSlots('JATOBA-ORTO')).toEqual([]);
+  });
+
+  it('opens no slot on a day that the provider has closed', async () => {
+    clock.advanceBy({ days: 40 });
+    const day = formatISO(addDays(clock.now(), 5), { representation: 'date' });
+    const [providerId] = await db('providers').where({ code: 'AROEIRA' }).pluck('id');
+    await db('closed_days').insert({ provider_id: providerId, day });
+    await seedDatabase(stack);
+    const slots = selectFutureSlots('AROEIRA-CARDIO').whereRaw(
+      "date(starts_at at time zone 'America/Sao_Paulo') = ?",
+      [day],
+    );
+    expect(await slots).toEqual([]);
   });
 
   it('opens a slot within 24 hours after the earlier slots have passed', async () => {

@@ -32,6 +32,7 @@ async function insertSlots(trx: Knex, date: string, now: Date): Promise<void> {
     .join('providers', 'providers.id', 'offers.provider_id')
     .whereIn('offers.code', SEEDED_OFFER_CODES)
     .where('offers.walk_in', false)
+    .whereNotIn('providers.id', trx('closed_days').where({ day: date }).select('provider_id'))
     .select<ScheduledOffer[]>('offers.id', 'offers.code', 'offers.category', 'providers.time_zone');
   const slots = offers
     .flatMap((offer) =>
