@@ -27,7 +27,7 @@ export function groupFilesBySubmission(referral: {
   };
 }
 
-export function isPdf(file: { contentType: string }): boolean {
+function isPdf(file: { contentType: string }): boolean {
   return file.contentType === 'application/pdf';
 }
 

@@ -1,6 +1,5 @@
 import type { ReferralSummary } from '@buriti/contracts/api/referrals';
 import { groupFilesBySubmission } from '@buriti/contracts/rules/referralPages';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PagedList } from '../../../components/layout/PagedList';
@@ -11,8 +10,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { DraftCard } from '../components/DraftCard';
 import { ReferralStatusChip } from '../components/ReferralStatusChip';
 import { SummaryCard } from '../components/SummaryCard';
-import { isDraftSubmitted } from '../drafts/draft';
-import { useDrafts, useDraftStore } from '../hooks/useDrafts';
+import { useDeleteSubmittedDrafts, useDrafts } from '../hooks/useDrafts';
 import { useReferralLabels } from '../hooks/useReferralLabels';
 import { useReferrals } from '../hooks/useReferrals';
 
@@ -21,16 +19,8 @@ export function ReferralsScreen({ navigation }: ScreenProps<'Referrals'>) {
   const { formatDate } = useFormat();
   const { formatPatient, formatFiles } = useReferralLabels();
   const referrals = useReferrals();
-  const store = useDraftStore();
   const drafts = useDrafts();
-
-  // The list can confirm a submission whose response was lost.
-  useEffect(() => {
-    for (const draft of drafts) {
-      if (referrals.data?.some((referral) => isDraftSubmitted(draft, referral)))
-        void store.deleteDraft(draft);
-    }
-  }, [drafts, referrals.data, store]);
+  useDeleteSubmittedDrafts(referrals.data);
 
   function renderReferral(referral: ReferralSummary) {
     const { latestFiles } = groupFilesBySubmission(referral);
