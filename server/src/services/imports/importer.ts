@@ -7,7 +7,7 @@ import type { RowReader } from './reader/rowReader';
 /** Values by column of `import_rows`. Null means that the stored value stays as it is. */
 export type StagedValues = Record<string, string | number | boolean | null>;
 
-export interface ImportPlan {
+interface ImportPlan {
   /** Rows that conflict with stored records or with each other. */
   refusals?: Refusal[];
   notices?: ImportNotice[];

@@ -30,6 +30,10 @@ const CREATE_SLOTS = `
   left join providers on providers.id = offers.provider_id;
   analyze import_slots (offer_id, starts_at)`;
 
+// Conflicts with the agenda lock, so that no slot is opened on a day that is being closed.
+const LOCK_PROVIDERS = `
+  select from providers where id in (select provider_id from import_slots) order by id for share`;
+
 // Same lock and order as a booking. Seats are counted by a later statement, which sees every earlier hold.
 const LOCK_CHANGED_SLOTS = `
   create temporary table import_changed_slots on commit drop as
@@ -132,6 +136,7 @@ export function createSlotImporter(clock: Clock): Importer {
     async planChanges(trx, parseRefusals) {
       await lockImportScope(trx, 'catalogue');
       await trx.raw(CREATE_SLOTS);
+      await trx.raw(LOCK_PROVIDERS);
       await trx.raw(LOCK_CHANGED_SLOTS);
       const refusals = await refuseRows(trx, REFUSAL_RULES, {
         now: clock.now(),
