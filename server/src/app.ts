@@ -1,13 +1,13 @@
 import { REQUEST_ID_HEADER, SERVER_TIME_HEADER } from '@buriti/contracts/headers';
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
-import helmet from 'helmet';
 import type { Context } from './context';
 import { AppError } from './errors';
 import type { Metrics } from './metrics';
+import { compressResponse } from './middleware/compressResponse';
 import { createErrorHandler } from './middleware/handleError';
 import { createRequestObserver } from './middleware/observeRequest';
+import { BASE_SECURITY_HEADERS, setDocumentHeaders } from './middleware/securityHeaders';
 import { createConsoleRouter } from './middleware/serveConsole';
 import { routes } from './routes';
 import { mountRoutes } from './routes/mountRoutes';
@@ -21,16 +21,15 @@ export function createApp(context: Context, metrics: Metrics | null, consoleDire
   app.disable('x-powered-by');
 
   app.use(createRequestObserver(context, metrics));
-  // Pages use relative URLs only, and upgrade-insecure-requests would break a loopback PUBLIC_URL.
-  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(BASE_SECURITY_HEADERS);
   if (settings.CORS_ORIGINS.length > 0) {
     const exposedHeaders = [REQUEST_ID_HEADER, SERVER_TIME_HEADER, 'Retry-After'];
     app.use(cors({ origin: settings.CORS_ORIGINS, exposedHeaders, maxAge: 7200 }));
   }
-  app.use(compression());
+  app.use(compressResponse);
 
   mountRoutes(app, context, routes);
-  if (consoleDirectory) app.use('/console', createConsoleRouter(consoleDirectory));
+  if (consoleDirectory) app.use('/console', setDocumentHeaders, createConsoleRouter(consoleDirectory));
   app.use(() => {
     throw new AppError('not_found');
   });

@@ -1,3 +1,4 @@
+import { Writable } from 'node:stream';
 import winston from 'winston';
 
 export type Logger = winston.Logger;
@@ -20,8 +21,26 @@ function describeError(error: unknown): object {
   };
 }
 
+/** Writes to stdout are synchronous, so the lines of one event loop iteration share one write. */
+function createBatchedStdout(): Writable {
+  let pendingText = '';
+  function flushText(): void {
+    process.stdout.write(pendingText);
+    pendingText = '';
+  }
+  process.on('exit', flushText);
+  return new Writable({
+    decodeStrings: false,
+    write(line: string, _encoding, callback) {
+      if (pendingText === '') setImmediate(flushText);
+      pendingText += line;
+      callback();
+    },
+  });
+}
+
 /** Writes one JSON object a line. Pass a caught error in the `error` field. */
-export function createLogger(level: string, stream: NodeJS.WritableStream = process.stdout): Logger {
+export function createLogger(level: string, stream: Writable = createBatchedStdout()): Logger {
   return winston.createLogger({
     level,
     format: winston.format.printf((entry) =>

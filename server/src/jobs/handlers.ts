@@ -3,7 +3,6 @@ import { SEND_NOTICE_JOB, sendNotice } from '../services/notices';
 import { accountJobs } from './accountJobs';
 import { agendaJobs } from './agendaJobs';
 import { bookingJobs } from './bookingJobs';
-import { importJobs } from './importJobs';
 import { handleJob, scheduleJob, type JobHandler } from './queue';
 import { referralJobs } from './referralJobs';
 
@@ -13,6 +12,5 @@ export const jobHandlers: JobHandler[] = [
   ...accountJobs,
   ...agendaJobs,
   ...bookingJobs,
-  ...importJobs,
   ...referralJobs,
 ];

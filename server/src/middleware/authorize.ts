@@ -6,6 +6,7 @@ import type { MemberAccess, StaffAccess } from '../routes/access';
 import type { MemberActor, StaffActor } from '../services/actors';
 import { createMemberActorLoader } from '../services/auth/memberSessions';
 import { findStaffActor } from '../services/auth/staffSessions';
+import { createActorRateLimiter } from './rateLimit';
 import { readStaffCookie } from './staffCookie';
 
 /** SameSite admits requests from sibling subdomains; Sec-Fetch-Site identifies those too. */
@@ -21,9 +22,10 @@ function isUserActivity(request: Request): boolean {
   );
 }
 
-/** Returns a factory of middleware that enforces `access` and sets `response.locals.actor`. */
+/** Returns a factory of middleware that enforces `access` and the rate limit, and sets `response.locals.actor`. */
 export function createAuthorizer(context: Context) {
   const memberActorLoader = createMemberActorLoader(context);
+  const limitActorRate = createActorRateLimiter(context);
 
   async function authorizeMember(request: Request, { requires }: MemberAccess): Promise<MemberActor> {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -45,10 +47,12 @@ export function createAuthorizer(context: Context) {
 
   return (access: MemberAccess | StaffAccess): RequestHandler =>
     async (request, response, next) => {
-      response.locals.actor =
+      const actor =
         access.caller === 'member'
           ? await authorizeMember(request, access)
           : await authorizeStaff(request, access);
+      await limitActorRate(actor.id);
+      response.locals.actor = actor;
       next();
     };
 }

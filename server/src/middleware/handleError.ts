@@ -19,6 +19,9 @@ function convertToAppError(error: unknown): AppError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
+    // The client closed the connection during a download.
+    if ((error as NodeJS.ErrnoException | null)?.code === 'ERR_STREAM_PREMATURE_CLOSE' && response.destroyed)
+      return;
     const { status, code, message, fields, retryAfterSeconds } = convertToAppError(error);
     response.locals.errorCode = code;
     if (status >= 500) {

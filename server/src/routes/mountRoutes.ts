@@ -2,8 +2,9 @@ import type { Express, RequestHandler } from 'express';
 import type { Context } from '../context';
 import { createAuthorizer } from '../middleware/authorize';
 import { getBodyParsers } from '../middleware/parseBody';
-import { createActorRateLimiter, createSignInRateLimiter } from '../middleware/rateLimit';
+import { createSignInRateLimiter } from '../middleware/rateLimit';
 import { readIdempotency } from '../middleware/readIdempotency';
+import { setDocumentHeaders } from '../middleware/securityHeaders';
 import { sendResponse } from '../middleware/sendResponse';
 import { validateRequest } from '../middleware/validateRequest';
 import type { Route } from './route';
@@ -21,17 +22,17 @@ function createRouteHandler(context: Context, { endpoint, controller }: Route): 
 
 export function mountRoutes(app: Express, context: Context, routes: Route[]): void {
   const authorizeCaller = createAuthorizer(context);
-  const limitActorRate = createActorRateLimiter(context);
   const limitSignInRate = createSignInRateLimiter(context);
 
   for (const route of routes) {
     const { endpoint, access } = route;
-    const guards: RequestHandler[] = [];
-    if (access.caller !== 'anyone') guards.push(authorizeCaller(access), limitActorRate);
-    else if (access.isSignIn) guards.push(limitSignInRate);
+    const handlers: RequestHandler[] = [];
+    if (endpoint.response === 'file') handlers.push(setDocumentHeaders);
+    if (access.caller !== 'anyone') handlers.push(authorizeCaller(access));
+    else if (access.isSignIn) handlers.push(limitSignInRate);
     app[endpoint.method](
       endpoint.path,
-      ...guards,
+      ...handlers,
       ...getBodyParsers(route),
       createRouteHandler(context, route),
     );
