@@ -1,3 +1,0 @@
-import type { JobHandler } from './queue';
-
-export const importJobs: JobHandler[] = [];
