@@ -3,13 +3,13 @@ import type { Fixture } from './fixture';
 import type { Outcome } from './model';
 
 /** Random indexes with which an action selects its record and its variant. */
-export interface Choice {
+interface Choice {
   targetIndex: number;
   variantIndex: number;
 }
 
 /** What the server answered and what the model predicted. */
-export type ActionResult = { actual: Outcome; expected: Outcome } | void;
+type ActionResult = { actual: Outcome; expected: Outcome } | void;
 
 export interface Action {
   weight: number;

@@ -23,7 +23,7 @@ export interface ModelSlot {
   isCancelled: boolean;
 }
 
-export interface ModelBooking {
+interface ModelBooking {
   id: string;
   member: ModelMember;
   slot: ModelSlot;
