@@ -67,14 +67,13 @@ const summarySchema = z.object({
 });
 export type FinanceSummary = z.infer<typeof summarySchema>;
 
-function defineReportEndpoint<Name extends ReportName>(name: Name, summary: string) {
-  const response = wrapPage<(typeof reportSchemas)[Name]>(reportSchemas[name]);
+function defineReportEndpoint<S extends z.ZodType>(name: ReportName, rowSchema: S, summary: string) {
   return defineEndpoint({
     method: 'get',
     path: `/staff/finance/${name}`,
     summary,
     query: reportFilter.safeExtend(pageQuery.shape),
-    response,
+    response: wrapPage(rowSchema),
   });
 }
 
@@ -86,11 +85,23 @@ export const financeApi = {
     query: periodQuery,
     response: wrapItem(summarySchema),
   }),
-  listPayments: defineReportEndpoint('payments', 'List payments, newest first'),
-  listRefunds: defineReportEndpoint('refunds', 'List refunds, newest first'),
-  listPolicies: defineReportEndpoint('policies', 'List insurance policies, newest first'),
-  listProviderTotals: defineReportEndpoint('providers', 'List completed visits by provider'),
-  listTaxRecords: defineReportEndpoint('tax-records', 'List the payment records kept from deleted accounts'),
+  listPayments: defineReportEndpoint('payments', reportSchemas.payments, 'List payments, newest first'),
+  listRefunds: defineReportEndpoint('refunds', reportSchemas.refunds, 'List refunds, newest first'),
+  listPolicies: defineReportEndpoint(
+    'policies',
+    reportSchemas.policies,
+    'List insurance policies, newest first',
+  ),
+  listProviderTotals: defineReportEndpoint(
+    'providers',
+    reportSchemas.providers,
+    'List completed visits by provider',
+  ),
+  listTaxRecords: defineReportEndpoint(
+    'tax-records',
+    reportSchemas['tax-records'],
+    'List the payment records kept from deleted accounts',
+  ),
   retryRefund: defineEndpoint({
     method: 'post',
     path: '/staff/finance/refunds/:id/retry',
