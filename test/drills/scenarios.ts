@@ -13,7 +13,7 @@ import type { TestStack } from '../support/stack';
 export type ScenarioName = 'booking' | 'referral' | 'signIn' | 'browsing';
 
 /** What one member does. It ends at its first failed request: nobody retries, so only the server can recover. */
-export type Scenario = (member: TestMember) => Promise<unknown>;
+type Scenario = (member: TestMember) => Promise<unknown>;
 
 const SEATS_PER_SLOT = 4;
 const ATTEMPTS_PER_SLOT = 6;

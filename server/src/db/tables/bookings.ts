@@ -84,7 +84,7 @@ export interface PolicyRow {
 }
 
 /** What remains of a deleted account's payment. */
-export interface TaxRecordRow {
+interface TaxRecordRow {
   id: string;
   payer_name: string;
   payer_cpf: string;
