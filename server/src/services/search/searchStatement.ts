@@ -41,7 +41,7 @@ interface SearchBindings {
   now: Date;
 }
 
-export type SearchResultRow = OfferSummaryRow & { distance: number };
+type SearchResultRow = OfferSummaryRow & { distance: number };
 
 // A subquery hides a bound value from the planner, which would otherwise replan every execution.
 const CITY_SQL = '(select cast(:city as text))';

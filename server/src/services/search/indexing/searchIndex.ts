@@ -12,7 +12,7 @@ const BATCH_SIZE = 200;
 
 type SearchProviderRow = Pick<ProviderRow, 'id' | 'name' | 'neighbourhood' | 'city'>;
 
-export interface SearchSource {
+interface SearchSource {
   version: number;
   services: SearchServiceRow[];
   providers: SearchProviderRow[];
