@@ -5,6 +5,7 @@ import type { CheckoutState } from '@buriti/server/integrations/paymentProvider'
 // The rules restated in memory, with time in minutes. This file shares no code with the server.
 const HOLD_MINUTES = 15;
 const CANCEL_WINDOW_MINUTES = 24 * 60;
+const VISIT_GRACE_MINUTES = 6 * 60;
 const MAX_HOLDS = 10;
 
 export type Outcome = 'ok' | ErrorCode;
@@ -132,7 +133,10 @@ export class BookingModel {
 
   cancelSlot(slot: ModelSlot): Outcome {
     slot.isCancelled = true;
-    for (const booking of this.bookings) if (booking.slot === slot) this.cancelByStaff(booking);
+    for (const booking of this.bookings) {
+      const endMinute = slot.startMinute + (booking.state === 'confirmed' ? VISIT_GRACE_MINUTES : 0);
+      if (booking.slot === slot && endMinute > this.minute) this.cancelByStaff(booking);
+    }
     return 'ok';
   }
 

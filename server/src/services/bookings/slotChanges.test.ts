@@ -52,6 +52,13 @@ test('cancelling a slot twice notifies each paid booking once', async () => {
   expect(notices).toHaveLength(1);
 });
 
+test('cancelling a slot leaves a visit that has passed', async () => {
+  const { member, paid, cancelSlot } = await prepareSlot();
+  clock.advanceBy({ days: 6 });
+  await cancelSlot();
+  expect(await fetchBooking(member, paid.id)).toEqual(paid);
+});
+
 test('capacity cannot drop below booked seats plus live holds', async () => {
   const { setCapacity } = await prepareSlot();
   await expect(setCapacity(2)).rejects.toMatchObject({ code: 'capacity_below_booked' });

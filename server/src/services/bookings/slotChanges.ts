@@ -2,23 +2,26 @@ import type { Knex } from 'knex';
 import type { Clock } from '../../config/clock';
 import type { SlotRow } from '../../db/tables/catalogue';
 import { AppError, requireFound } from '../../errors';
-import { isUnpaid } from './bookingState';
+import { buildUpcomingSql, isUnpaid } from './bookingState';
 import { applyCancellation } from './cancelBooking';
 import { lockRows } from './locks';
 import { getSlotState } from './seats';
 
-/** Cancels slots for their provider. Confirmed bookings are refunded and notified; unpaid ones are dropped. */
+/** Cancels slots with their upcoming bookings. Confirmed ones are refunded and notified; unpaid ones are dropped. */
 export async function cancelSlots(
   trx: Knex.Transaction,
   clock: Clock,
   slotIds: string[],
 ): Promise<{ refundedCount: number; droppedCount: number }> {
   await lockRows(trx, { slotIds });
+  const now = clock.now();
   const selectBookings = () =>
-    trx('bookings').whereIn('slot_id', slotIds).whereNotIn('status', ['completed', 'cancelled']);
+    trx('bookings')
+      .whereIn('slot_id', slotIds)
+      .whereNull('anonymized_at')
+      .whereRaw(buildUpcomingSql('bookings'), { now });
   await lockRows(trx, { bookingIds: await selectBookings().pluck('id') });
   const bookings = await selectBookings();
-  const now = clock.now();
 
   await trx('slots').whereIn('id', slotIds).whereNull('cancelled_at').update({ cancelled_at: now });
   for (const booking of bookings) await applyCancellation(trx, booking, { cancelledBy: 'provider', now });
