@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { defineEndpoint, wrapItem, wrapPage } from '../endpoint';
 import { defineTextField, idField, pageQuery, timestampField } from '../fields';
 
-export const MAX_MESSAGE_LENGTH = 4000;
+const MAX_MESSAGE_LENGTH = 4000;
 
 export const supportMessageSchema = z.object({
   id: idField,
