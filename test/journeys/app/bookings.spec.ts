@@ -24,7 +24,7 @@ import type { PhoneApp } from '../support/phoneApp';
 async function signInWithBooking(
   stack: TestStack,
   app: PhoneApp,
-  createBooking = createPaidBooking,
+  createBooking: typeof createCompletedBooking = createPaidBooking,
   startsAt?: Date,
 ) {
   const member = await createMember(stack);

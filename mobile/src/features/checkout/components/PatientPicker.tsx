@@ -1,6 +1,7 @@
+import { spacing } from '@buriti/contracts/tokens';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SectionCard } from '../../../components/composite/SectionCard';
 import { Button } from '../../../components/ui/Button';
 import { RadioRow } from '../../../components/ui/RadioRow';
@@ -25,7 +26,7 @@ export function PatientPicker({ dependantId, onChange }: PatientPickerProps) {
 
   return (
     <SectionCard icon="people" title={t('checkout.booking.patient')}>
-      <View role="radiogroup" aria-label={t('checkout.booking.patient')}>
+      <View role="radiogroup" aria-label={t('checkout.booking.patient')} style={styles.patients}>
         <RadioRow
           title={member.name}
           description={t('checkout.booking.self')}
@@ -68,3 +69,5 @@ export function PatientPicker({ dependantId, onChange }: PatientPickerProps) {
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({ patients: { gap: spacing.md } });
