@@ -57,6 +57,11 @@ describe.each(PLATFORMS)('the %s bundle', (platform) => {
     ).toEqual([]);
   });
 
+  test('holds only the Paper components in use', async () => {
+    const { sources } = await readBundle(platform);
+    expect(sources.filter((source) => source.includes('/components/DataTable/'))).toEqual([]);
+  });
+
   test('ships only the five text fonts and Ionicons', async () => {
     const { assets } = await readBundle(platform);
     expect(assets.filter(({ ext }) => ext === 'ttf')).toHaveLength(6);

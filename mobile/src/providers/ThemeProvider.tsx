@@ -1,6 +1,5 @@
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider as PaperThemeProvider, useTheme } from 'react-native-paper';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { createPaperTheme } from '../theme/libraryThemes';
 
@@ -9,11 +8,17 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
 };
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  const isDark = useColorScheme() === 'dark';
-  const theme = useMemo(() => createPaperTheme(isDark), [isDark]);
   return (
-    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      {children}
+    <PaperProvider settings={PAPER_SETTINGS}>
+      <BrandTheme>{children}</BrandTheme>
     </PaperProvider>
   );
+}
+
+// Extends the default theme that PaperProvider selects for the system's colour scheme. Importing
+// MD3LightTheme instead would bundle all of Paper, because its Babel plugin has no mapping for that name.
+function BrandTheme({ children }: { children: ReactNode }) {
+  const baseTheme = useTheme();
+  const theme = useMemo(() => createPaperTheme(baseTheme), [baseTheme]);
+  return <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>;
 }

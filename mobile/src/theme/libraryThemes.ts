@@ -1,12 +1,11 @@
 import { darkColors, lightColors } from '@buriti/contracts/tokens';
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import { brand } from './brand';
 import { typography } from './typography';
 
-export function createPaperTheme(isDark: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
-  const colors = isDark ? darkColors : lightColors;
+export function createPaperTheme(baseTheme: MD3Theme): MD3Theme {
+  const colors = baseTheme.dark ? darkColors : lightColors;
   return {
     ...baseTheme,
     fonts: {

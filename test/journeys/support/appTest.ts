@@ -8,8 +8,6 @@ import { PhoneApp } from './phoneApp';
 export { expect };
 
 interface AppFixtures {
-  /** Extra server settings, set with `test.use`. */
-  serverEnvironment: Record<string, string>;
   /** The console build that the server serves, if any. */
   consoleDirectory: string | undefined;
   stack: TestStack;
@@ -30,14 +28,13 @@ export const test = baseTest.extend<AppFixtures, { appUrl: string }>({
     { scope: 'worker' },
   ],
 
-  serverEnvironment: [{}, { option: true }],
   consoleDirectory: [undefined, { option: true }],
 
-  stack: async ({ appUrl, serverEnvironment, consoleDirectory, context }, use) => {
+  stack: async ({ appUrl, consoleDirectory, context }, use) => {
     const stack = await startTestStack({
       runsJobs: true,
       consoleDirectory,
-      environment: { CORS_ORIGINS: appUrl, ...serverEnvironment },
+      environment: { CORS_ORIGINS: appUrl },
     });
     await use(stack);
     // An open page would log the server's shutdown as failed requests.

@@ -5,7 +5,7 @@ const FAILED_REQUEST_PREFIX = 'Failed to load resource';
 const OFFLINE_ERROR = 'net::ERR_INTERNET_DISCONNECTED';
 
 /** Collects uncaught errors and console errors, which include every failed request. */
-export class BrowserErrors {
+class BrowserErrors {
   private readonly errors: { text: string; url: string }[] = [];
   private readonly expectedUrlPatterns: RegExp[] = [];
 
