@@ -4,7 +4,7 @@ import pg from 'pg';
 /** Development and tests create their own databases on this server; the database it names is only connected to. */
 const SERVER_URL = process.env.DATABASE_URL || 'postgres://localhost:5432/postgres';
 
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   // Not `new URL`, which rejects the socket form postgres://user@/database.
   return SERVER_URL.replace(
     /^(\w+:\/\/[^/?]*)[^?]*/,
