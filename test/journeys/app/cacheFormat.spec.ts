@@ -37,7 +37,7 @@ test.describe('a database saved by version 1.0.0', () => {
 
   test('keeps its referral draft', async ({ page }) => {
     await page.getByRole('button', { name: /^Meus pedidos médicos/ }).click();
-    await page.getByRole('button', { name: /Rascunho/ }).click();
+    await page.getByRole('button', { name: /Continuar rascunho/ }).click();
     await expect(page.getByRole('textbox', { name: /^Observação/ })).toHaveValue('Prefiro de manhã');
   });
 });
