@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type ServerOptions } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { ConfigurationError } from './config/settings';
 
@@ -18,8 +18,9 @@ export async function startHttpServer(
   listener: RequestListener,
   host: string,
   port: number,
+  options: ServerOptions = {},
 ): Promise<HttpServer> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  const server = createServer({ ...options, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {

@@ -1,4 +1,5 @@
 import { createApp } from './app';
+import { bindPrototypes } from './bindPrototypes';
 import type { Context } from './context';
 import { createDatabase } from './db/connection';
 import { startHttpServer } from './httpServer';
@@ -42,7 +43,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const metricsServer =
     metrics && METRICS_PORT ? await startHttpServer(metrics.app, METRICS_HOST, METRICS_PORT) : null;
   const app = createApp(context, metrics, options.consoleDirectory);
-  const apiServer = await startHttpServer(app, settings.HOST, settings.PORT);
+  const apiServer = await startHttpServer(app, settings.HOST, settings.PORT, bindPrototypes(app));
 
   return {
     context,
