@@ -55,7 +55,8 @@ export async function up(db: Knex): Promise<void> {
       capacity integer not null,
       booked integer not null default 0,
       cancelled_at timestamptz(3),
-      constraint slots_offer_start_key unique (offer_id, starts_at),
+      -- Covers availability, so that finding an offer's next free slot does not read the table.
+      constraint slots_offer_start_key unique (offer_id, starts_at) include (id, capacity, booked, cancelled_at),
       constraint slots_not_oversold check (booked between 0 and capacity)
     );
 

@@ -94,7 +94,18 @@ const CASES: [string, Partial<OfferSearchQuery>, (item: CatalogueItem) => boolea
     { q: 'glicose', city: SAO_PAULO },
     (item) => isLab(item) && item.provider.city === SAO_PAULO,
   ],
+  ['a common service', { q: 'glicose 0' }, ({ offer }) => offer.name === 'Glicose 0'],
   ['a provider', { q: 'jatoba' }, isAtJatoba],
+  [
+    'a provider in a city',
+    { q: 'jatoba', city: RECIFE },
+    (item) => isAtJatoba(item) && (item.provider.city === RECIFE || isRemote(item)),
+  ],
+  [
+    "a provider's telemedicine",
+    { q: 'jatoba', category: 'telemedicine' },
+    (item) => isAtJatoba(item) && isRemote(item),
+  ],
   ['a provider and a category', { q: 'jatoba', category: 'lab' }, (item) => isAtJatoba(item) && isLab(item)],
   [
     'a provider and a service',

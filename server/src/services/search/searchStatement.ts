@@ -8,28 +8,30 @@ import { SEARCH_VERSION_SQL } from './indexing/currentIndex';
 export const NO_DISTANCE = 3;
 
 const ROW_LIMIT = PAGE_SIZE + 1;
-/** Up to this many matches are sorted by distance. With more, visiting the nearest providers is cheaper. */
-const MAX_SORTED_MATCHES = 500;
 const KEY_TYPES = { service_id: 'integer', provider_id: 'uuid', category: 'text' };
 
 /** The properties of a search that change its SQL. Each combination is one prepared statement. */
 export interface SearchShape {
   /** The leading column of the index that finds the offers. */
   keyColumn: keyof typeof KEY_TYPES;
+  /** How on-site offers are read: by price, by sorting all by distance, or from the nearest providers. */
+  scan: 'cheapest' | 'sorted' | 'nearest';
   filtersServices: boolean;
   filtersProviders: boolean;
   filtersCity: boolean;
   includesRemote: boolean;
-  sortsByDistance: boolean;
 }
 
-interface SearchBindings {
+export interface SearchKeys {
   /** Values of `keyColumn` for offers that take place at the provider, and for telemedicine. */
   onSiteKeys: string[] | number[];
   remoteKeys: string[] | number[];
   onSiteCategories: Category[];
   serviceIds: number[];
   providerIds: string[];
+}
+
+interface SearchBindings extends SearchKeys {
   city: string;
   lat: number;
   lng: number;
@@ -45,6 +47,10 @@ type SearchResultRow = OfferSummaryRow & { distance: number };
 
 // A subquery hides a bound value from the planner, which would otherwise replan every execution.
 const CITY_SQL = '(select cast(:city as text))';
+const ORIGIN_SQL = '(select get_position(:lat, :lng))';
+
+const AFTER_CURSOR_SQL = `(distance, price_cents, offer_id) >
+  (select cast(:afterDistance as float8), cast(:afterPrice as integer), cast(:afterId as uuid))`;
 
 function buildArraySql(binding: keyof SearchBindings, type: string): string {
   return `cast((select cast(:${binding} as ${type}[])) as ${type}[])`;
@@ -85,42 +91,49 @@ function buildCheapestSql({ keyColumn }: SearchShape, keys: keyof SearchBindings
     ) cheapest`;
 }
 
-/** Sorts the matches if they are few. Otherwise visits providers, nearest first, until the page is full. */
-function buildNearestSql(shape: SearchShape): string {
+/** Measures the distance of every match. `offset 0` keeps the planner from computing it twice. */
+function buildSortedSql(shape: SearchShape): string {
   const { keyColumn } = shape;
-  return `with origin as materialized (select get_position(:lat, :lng)),
-    previous (distance, price_cents, offer_id) as materialized (
-      select cast(:afterDistance as float8), cast(:afterPrice as integer), cast(:afterId as uuid)
-    ),
-    matches as materialized (
-      select position, price_cents, offer_id from search_entries
+  return `select * from (
+      select position <-> ${ORIGIN_SQL} as distance, price_cents, offer_id from search_entries
       where ${keyColumn} = any (${buildArraySql('onSiteKeys', KEY_TYPES[keyColumn])})${buildOnSiteFilters(shape)}
-      limit ${MAX_SORTED_MATCHES + 1}
-    )
-    select * from (select position <-> (table origin) as distance, price_cents, offer_id from matches) measured
-    where (select count(*) from matches) <= ${MAX_SORTED_MATCHES}
-      and (distance, price_cents, offer_id) > (table previous)
-    union all (
-      select distance, cheapest.* from (
-        select id, get_position(lat, lng) <-> (table origin) as distance from providers
-        ${shape.filtersCity ? `where city = ${CITY_SQL}` : ''}
-      ) nearest, lateral (
-        select price_cents, offer_id from search_entries
-        where provider_id = nearest.id${buildFilterSql(keyColumn, 'onSiteKeys')}
-          ${buildOnSiteFilters({ ...shape, filtersCity: false })}
-          and (distance, price_cents, offer_id) > (table previous)
-        order by price_cents, offer_id limit ${ROW_LIMIT}
-      ) cheapest
-      where (select count(*) from matches) > ${MAX_SORTED_MATCHES}
-        and distance >= (select distance from previous)
-      order by distance fetch first ${ROW_LIMIT} rows with ties
-    )`;
+      offset 0
+    ) measured
+    where ${AFTER_CURSOR_SQL}`;
+}
+
+/** Visits providers, nearest first, until the page is full. */
+function buildNearestSql(shape: SearchShape): string {
+  const hasProviderKeys = shape.keyColumn === 'provider_id';
+  const providerFilters =
+    (hasProviderKeys ? ` and id = any (${buildArraySql('onSiteKeys', KEY_TYPES.provider_id)})` : '') +
+    (shape.filtersCity ? ` and city = ${CITY_SQL}` : '');
+  const entryFilters =
+    (hasProviderKeys ? '' : buildFilterSql(shape.keyColumn, 'onSiteKeys')) +
+    buildOnSiteFilters({ ...shape, filtersCity: false });
+  return `select distance, cheapest.*
+    from (select id, city, get_position(lat, lng) <-> ${ORIGIN_SQL} as distance from providers) nearest, lateral (
+      select price_cents, offer_id from search_entries
+      where provider_id = nearest.id${entryFilters} and ${AFTER_CURSOR_SQL}
+      order by price_cents, offer_id limit ${ROW_LIMIT}
+    ) cheapest
+    where distance >= (select cast(:afterDistance as float8))${providerFilters}
+    order by distance fetch first ${ROW_LIMIT} rows with ties`;
+}
+
+function buildOnSiteSql(shape: SearchShape): string {
+  switch (shape.scan) {
+    case 'cheapest':
+      return buildCheapestSql(shape, 'onSiteKeys', buildOnSiteFilters(shape));
+    case 'sorted':
+      return buildSortedSql(shape);
+    case 'nearest':
+      return buildNearestSql(shape);
+  }
 }
 
 function buildSearchSql(shape: SearchShape): string {
-  const onSiteSql = shape.sortsByDistance
-    ? buildNearestSql(shape)
-    : buildCheapestSql(shape, 'onSiteKeys', buildOnSiteFilters(shape));
+  const onSiteSql = buildOnSiteSql(shape);
   const remoteSql = buildCheapestSql(shape, 'remoteKeys', buildRemoteFilters(shape));
   return `select ${SEARCH_VERSION_SQL} as version, array_to_json(array(
       select result from (
@@ -143,7 +156,7 @@ type SearchStatement = ReturnType<
 const statementsByName = new Map<string, SearchStatement>();
 
 export function getSearchStatement(shape: SearchShape): SearchStatement {
-  const name = `search_offers_${Object.values(shape).join('_')}`;
+  const name = `search_${Object.values(shape).join('_')}`;
   const statement: SearchStatement =
     statementsByName.get(name) ?? defineStatement(name, buildSearchSql(shape).replace(/\s+/g, ' '));
   statementsByName.set(name, statement);

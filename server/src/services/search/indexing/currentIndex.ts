@@ -1,12 +1,19 @@
 import type { Knex } from 'knex';
 import { defineStatement } from '../../../db/statement';
-import { buildSearchIndex, type SearchIndex } from './searchIndex';
+import { buildSearchIndex, type CountedServiceRow, type SearchIndex } from './searchIndex';
 
 export const SEARCH_VERSION_SQL = '(select cast(sum(change_count) as bigint) from search_changes)';
 
 const selectVersion = defineStatement<object, { version: number }>(
   'select_search_version',
   `select ${SEARCH_VERSION_SQL} as version`,
+);
+
+const selectServices = defineStatement<object, CountedServiceRow>(
+  'select_search_services',
+  `select id, category, name, specialty, tuss_code,
+     (select count(*) from search_entries where service_id = id) as offer_count
+   from search_services`,
 );
 
 interface IndexState {
@@ -31,7 +38,7 @@ async function loadIndex(db: Knex): Promise<SearchIndex> {
   // The version is read first, so a change that commits during the load causes another load.
   const version = await readVersion(db);
   const [services, providers, terms] = await Promise.all([
-    db('search_services').select('id', 'category', 'name', 'specialty', 'tuss_code'),
+    selectServices(db, {}),
     db('providers').select('id', 'name', 'neighbourhood', 'city'),
     db('search_terms').select('phrase', 'targets'),
   ]);

@@ -1,5 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
+import type { Category } from '@buriti/contracts/api/offers';
 import type { ProviderRow, SearchServiceRow, SearchTermRow } from '../../../db/tables/catalogue';
+import { processInBatches } from '../../processInBatches';
 import { Dictionary } from '../text/dictionary';
 import { stemWord, tokenizeText } from '../text/tokenize';
 import { GENERIC_WORDS, MODIFIER_WORDS, PROVIDER_TYPE_WORDS } from '../text/wordLists';
@@ -8,13 +9,13 @@ import { analyzeService } from './analyzeService';
 import { addPosting, type Postings } from './postings';
 import { BUILT_IN_CONCEPTS, parseSearchTerm, type Concept } from './vocabulary';
 
-const BATCH_SIZE = 200;
-
 type SearchProviderRow = Pick<ProviderRow, 'id' | 'name' | 'neighbourhood' | 'city'>;
+
+export type CountedServiceRow = SearchServiceRow & { offer_count: number };
 
 interface SearchSource {
   version: number;
-  services: SearchServiceRow[];
+  services: CountedServiceRow[];
   providers: SearchProviderRow[];
   terms: Pick<SearchTermRow, 'phrase' | 'targets'>[];
 }
@@ -22,10 +23,12 @@ interface SearchSource {
 export type IndexedService = Pick<SearchServiceRow, 'id' | 'name' | 'category'> & {
   nameStems: string[];
   coreMask: number;
+  offerCount: number;
 };
 
 export interface IndexedProvider {
   id: string;
+  city: string;
   nameStems: string[];
 }
 
@@ -37,7 +40,10 @@ export interface ConceptPostings {
   unrelated: Set<number>;
 }
 
-/** The words of the catalogue and the vocabulary. It holds no prices, visibility or slots. */
+/**
+ * The words of the catalogue and the vocabulary. It holds no prices, visibility or slots. Its offer counts date
+ * from the load, and only choose between equivalent statements.
+ */
 export interface SearchIndex {
   version: number;
   dictionary: Dictionary;
@@ -50,6 +56,9 @@ export interface SearchIndex {
   /** Each phrase is listed under its longest stem. */
   phrasesByStem: Map<string, { stems: string[]; concept: Concept }[]>;
   vocabularyStems: Set<string>;
+  offerCountByCategory: Map<Category, number>;
+  providerCount: number;
+  providerCountByCity: Map<string, number>;
 }
 
 function getOrCreateValue<Key, Value>(
@@ -62,11 +71,19 @@ function getOrCreateValue<Key, Value>(
   return value;
 }
 
-function addService(index: SearchIndex, service: SearchServiceRow): void {
+function addService(index: SearchIndex, service: CountedServiceRow): void {
   const { words, coreMask, flagsByKind } = analyzeService(service);
   const serviceIndex = index.services.length;
-  const { id, name, category } = service;
-  index.services.push({ id, name, category, nameStems: tokenizeText(name).map(stemWord), coreMask });
+  const { id, name, category, offer_count: offerCount } = service;
+  index.services.push({
+    id,
+    name,
+    category,
+    nameStems: tokenizeText(name).map(stemWord),
+    coreMask,
+    offerCount,
+  });
+  index.offerCountByCategory.set(category, (index.offerCountByCategory.get(category) ?? 0) + offerCount);
   for (const { word, flags } of words) {
     index.dictionary.addWord(word);
     const postings = getOrCreateValue(index.postingsByStem, stemWord(word), () => new Map());
@@ -79,7 +96,8 @@ function addService(index: SearchIndex, service: SearchServiceRow): void {
 
 function addProvider(index: SearchIndex, { id, name, neighbourhood, city }: SearchProviderRow): void {
   const nameWords = tokenizeText(name);
-  const provider = { id, nameStems: nameWords.map(stemWord) };
+  const provider = { id, city, nameStems: nameWords.map(stemWord) };
+  index.providerCountByCity.set(city, (index.providerCountByCity.get(city) ?? 0) + 1);
   for (const word of [...nameWords, ...tokenizeText(`${neighbourhood} ${city.replace(/, \w\w$/, '')}`)]) {
     index.dictionary.addWord(word);
     getOrCreateValue(index.providersByStem, stemWord(word), () => new Set()).add(provider);
@@ -100,14 +118,6 @@ function addConcept(index: SearchIndex, concept: Concept): void {
   }
 }
 
-/** Yields to the event loop between batches, so that a rebuild does not stall other requests. */
-async function processInBatches<Item>(items: Item[], processItem: (item: Item) => void): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    items.slice(start, start + BATCH_SIZE).forEach(processItem);
-    await setImmediate();
-  }
-}
-
 export async function buildSearchIndex(source: SearchSource): Promise<SearchIndex> {
   const index: SearchIndex = {
     version: source.version,
@@ -119,6 +129,9 @@ export async function buildSearchIndex(source: SearchSource): Promise<SearchInde
     providersByStem: new Map(),
     phrasesByStem: new Map(),
     vocabularyStems: new Set(),
+    offerCountByCategory: new Map(),
+    providerCount: source.providers.length,
+    providerCountByCity: new Map(),
   };
   for (const word of [...GENERIC_WORDS, ...MODIFIER_WORDS, ...PROVIDER_TYPE_WORDS])
     addVocabularyWord(index, word);

@@ -47,6 +47,7 @@ const index = await buildSearchIndex({
     name,
     specialty,
     tuss_code,
+    offer_count: 1,
   })),
   providers: ['Clínica Aroeira', 'Instituto do Coração', 'Clínica Geral'].map((name) => ({
     id: name,
