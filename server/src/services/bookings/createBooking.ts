@@ -1,9 +1,10 @@
 import type { BookingInput } from '@buriti/contracts/api/bookings';
+import type { Knex } from 'knex';
 import type { Context } from '../../context';
 import { defineStatement } from '../../db/statement';
 import { AppError, InvalidInputError, requireFound } from '../../errors';
 import { requireGateway } from '../../integrations/paymentGateway';
-import { EVENT_CHANNEL, type EventMessage } from '../events/publishEvent';
+import { publishEvent } from '../events/publishEvent';
 import { reserveResourceId, type Idempotency } from '../idempotency';
 import { buildInsurancePremiumSql } from './availability';
 import { BOOKING_COLUMNS_SQL, type BookingView } from './bookingView';
@@ -30,14 +31,13 @@ interface Bindings {
   insurance: boolean;
   holdSeconds: number;
   now: Date;
-  event: string;
 }
 
 type Result =
   | { refusal: Refusal; booking: null }
   | { refusal: null; booking: Omit<BookingView, 'payment' | 'refunds' | 'policy'> };
 
-// One statement checks, inserts, publishes and returns the booking, so the slot's lock is held briefly.
+// One statement checks, inserts and returns the booking, so the slot's lock is held briefly.
 const insertBooking = defineStatement<Bindings, Result>(
   'insert_booking',
   `with candidate as (
@@ -73,7 +73,7 @@ const insertBooking = defineStatement<Bindings, Result>(
        patient_name, :offerId, provider_id, :slotId, starts_at, name, 'pending_payment', private_price_cents,
        member_price_cents, :insurance, premium_cents, surgery_type_code, hold_expires_at, :now
      from candidate where refusal is null
-     returning *, pg_notify('${EVENT_CHANNEL}', :event)
+     returning *
    )
    select refusal, (
      select to_json(booking) from (
@@ -105,6 +105,32 @@ function convertRefusal(refusal: Refusal): AppError {
   }
 }
 
+async function holdSeat(
+  trx: Knex.Transaction,
+  { clock, settings }: Context,
+  memberId: string,
+  input: BookingInput,
+  idempotency: Idempotency | null,
+): Promise<BookingView> {
+  const { offerId, insurance, slotId = null, dependantId = null } = input;
+  const { id, isReplay } = await reserveResourceId(trx, idempotency);
+  if (isReplay) return getBooking({ db: trx, clock }, memberId, id);
+  await lockRows(trx, { memberId, slotIds: [slotId] });
+  const [row] = await insertBooking(trx, {
+    id,
+    memberId,
+    offerId,
+    slotId,
+    dependantId,
+    insurance,
+    holdSeconds: settings.HOLD_SECONDS,
+    now: clock.now(),
+  });
+  const result = requireFound(row);
+  if (result.refusal !== null) throw convertRefusal(result.refusal);
+  return { ...result.booking, payment: null, refunds: null, policy: null };
+}
+
 /** Creates an unpaid booking that holds its seat. */
 export async function createBooking(
   context: Context,
@@ -112,26 +138,11 @@ export async function createBooking(
   input: BookingInput,
   idempotency: Idempotency | null,
 ): Promise<BookingView> {
-  const { db, clock, settings } = context;
-  const { offerId, insurance, slotId = null, dependantId = null } = input;
+  const { db } = context;
   requireGateway(context);
-  return db.transaction(async (trx) => {
-    const { id, isReplay } = await reserveResourceId(trx, idempotency);
-    if (isReplay) return getBooking({ db: trx, clock }, memberId, id);
-    await lockRows(trx, { memberId, slotIds: [slotId] });
-    const [row] = await insertBooking(trx, {
-      id,
-      memberId,
-      offerId,
-      slotId,
-      dependantId,
-      insurance,
-      holdSeconds: settings.HOLD_SECONDS,
-      now: clock.now(),
-      event: JSON.stringify([`member:${memberId}`, 'bookings'] satisfies EventMessage),
-    });
-    const result = requireFound(row);
-    if (result.refusal !== null) throw convertRefusal(result.refusal);
-    return { ...result.booking, payment: null, refunds: null, policy: null };
-  });
+  const booking = await db.transaction((trx) => holdSeat(trx, context, memberId, input, idempotency));
+  // Published after the commit: transactions that notify commit one at a time, each with its own disk flush.
+  // A replay publishes too, so the client's retry covers a crash between the two.
+  await publishEvent(db, `member:${memberId}`, 'bookings');
+  return booking;
 }
