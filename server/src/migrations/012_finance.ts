@@ -8,7 +8,7 @@ export async function up(db: Knex): Promise<void> {
     create index refunds_report_index on refunds (created_at, id);
     create index refunds_unsettled_index on refunds (created_at, id) where status <> 'done' and retried_at is null;
     create index policies_report_index on insurance_policies (issued_at, id);
-    create index bookings_completed_index on bookings (completed_at) include (provider_id, price_cents)
+    create index bookings_completed_index on bookings (provider_id, completed_at) include (price_cents, payment_id)
       where status = 'completed';
   `);
 }

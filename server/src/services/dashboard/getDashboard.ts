@@ -65,12 +65,10 @@ const selectSetupProgress = defineStatement<Record<string, never>, SetupProgress
           exists (select from eligibility) as "hasEligibility"`,
 );
 
-export function getDashboard({ db }: DatabaseContext, period: Period) {
-  return db.transaction(async (trx) => {
-    // The planner assumes 1,000 days, and would spend longer compiling the query than running it.
-    await trx.raw('set local jit = off');
-    const days = await selectDailyTotals(trx, { ...period, timeZone: REPORT_TIME_ZONE });
-    const [setup] = await selectSetupProgress(trx, {});
-    return { days, setup: requireFound(setup) };
-  });
+export async function getDashboard({ db }: DatabaseContext, period: Period) {
+  const [days, [setup]] = await Promise.all([
+    selectDailyTotals(db, { ...period, timeZone: REPORT_TIME_ZONE }),
+    selectSetupProgress(db, {}),
+  ]);
+  return { days, setup: requireFound(setup) };
 }

@@ -9,6 +9,8 @@ import { getPeriodBounds } from '../periods';
 const DIFFERING_PAYMENT_SQL =
   '(amount_cents <> requested_amount_cents or instalments <> requested_instalments)';
 const PAYER_NAME_SQL = 'coalesce(members.name, payments.payer_name)';
+const IS_REFUNDED_SQL =
+  'exists (select from refunds where payment_id = bookings.payment_id and retried_at is null)';
 
 function filterByPeriod(query: Knex.QueryBuilder, column: string, filter: ReportFilter): Knex.QueryBuilder {
   const { start, end } = getPeriodBounds(filter);
@@ -80,25 +82,22 @@ export function selectPolicies({ db }: DatabaseContext, filter: ReportFilter): K
     });
 }
 
+/** Sums each provider separately, so that a page reads only the visits of its own providers. */
 export function selectProviderTotals({ db }: DatabaseContext, filter: ReportFilter): Knex.QueryBuilder {
-  const sumCompletedVisits = () =>
-    filterByPeriod(db('bookings'), 'bookings.completed_at', filter)
-      .where('bookings.status', 'completed')
-      .groupBy('provider_id')
-      .select('provider_id', db.raw('count(*) as visit_count, sum(price_cents) as cents'));
-  const refundedVisits = sumCompletedVisits()
-    .join('payments', { 'payments.booking_id': 'bookings.id', 'payments.id': 'bookings.payment_id' })
-    .join('refunds', 'refunds.payment_id', 'payments.id')
-    .whereNull('refunds.retried_at')
-    // Implied by the period of the visit. It lets the planner start from the few refunds.
-    .where('refunds.created_at', '>=', getPeriodBounds(filter).start);
+  const totals = filterByPeriod(db('bookings'), 'completed_at', filter)
+    .whereRaw("status = 'completed' and provider_id = providers.id")
+    .select({
+      visit_count: db.raw('count(*)'),
+      total_cents: db.raw('sum(price_cents)'),
+      refunded_cents: db.raw(`coalesce(sum(price_cents) filter (where ${IS_REFUNDED_SQL}), 0)`),
+    });
   return db('providers')
-    .join(sumCompletedVisits().as('completed'), 'completed.provider_id', 'providers.id')
-    .leftJoin(refundedVisits.as('refunded'), 'refunded.provider_id', 'providers.id')
+    .crossJoin(db.raw('lateral ? totals', [totals]))
+    .where('visit_count', '>', 0)
     .select('id', 'name', 'city', {
-      visitCount: 'completed.visit_count',
-      totalCents: 'completed.cents',
-      refundedCents: db.raw('coalesce(refunded.cents, 0)'),
+      visitCount: 'visit_count',
+      totalCents: 'total_cents',
+      refundedCents: 'refunded_cents',
     });
 }
 
