@@ -3,6 +3,7 @@ import { receptionApi, type ProviderSettings, type Visit } from '@buriti/contrac
 import { CalendarDays, CheckCheck, Clock, UserX } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { useApiQuery } from '../../../api/useApiQuery';
 import { usePagedQuery } from '../../../api/usePagedQuery';
 import { FilterBar } from '../../../components/filters/FilterBar';
 import { DataTable } from '../../../components/table/DataTable';
@@ -24,7 +25,9 @@ export function DayVisits({ provider: { id: providerId, today } }: { provider: P
   const [{ date = today }, setFilters] = useUrlFilters({ date: dateField });
   const input = { params: { providerId }, query: { date } };
   const list = usePagedQuery(receptionApi.listVisits, input, { topics: ['bookings'] });
-  const setNoShow = useApiMutation(receptionApi.setNoShow, { invalidates: [receptionApi.listVisits] });
+  const setNoShow = useApiMutation(receptionApi.setNoShow, {
+    invalidates: [receptionApi.listVisits, receptionApi.getVisitTotals],
+  });
   const totals = useApiQuery(receptionApi.getVisitTotals, input, { topics: ['bookings'] }).data?.data;
 
   function renderNoShowButton({ id, status, startsAt, noShow }: Visit) {

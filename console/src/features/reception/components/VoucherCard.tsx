@@ -17,7 +17,7 @@ export function VoucherCard({ provider }: { provider: ProviderSettings }) {
   const form = useZodForm(voucherInput, { voucherCode: '' });
   const lookup = useApiMutation(receptionApi.findVoucher);
   const complete = useApiMutation(receptionApi.completeVisit, {
-    invalidates: [receptionApi.listVisits],
+    invalidates: [receptionApi.listVisits, receptionApi.getVisitTotals],
     successMessage: t('reception.voucher.completed'),
     onSuccess: () => {
       lookup.reset();
