@@ -8,7 +8,7 @@ import { startTestGateway } from '../../dev/gateway/testGateway';
 import { startSmtpInbox } from '../../dev/inbox/smtpInbox';
 import { ApiClient } from './apiClient';
 import { TestClock } from './clock';
-import { createMigratedDatabase } from './database';
+import { createMigratedDatabase, type TestDatabase } from './database';
 import { createTestLogger } from './logger';
 import { DEFAULT_ENVIRONMENT } from './serverProcess';
 
@@ -20,6 +20,8 @@ export interface StackOptions {
   /** False starts the server with no payment adapter. */
   hasGateway?: boolean;
   consoleDirectory?: string;
+  /** A migrated database to use in place of a new one. Stopping the stack drops it. */
+  database?: TestDatabase;
 }
 
 export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
@@ -27,7 +29,7 @@ export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
 /** Starts the server in this process, with a database, SMTP inbox, gateway and storage directory of its own. */
 export async function startTestStack(options: StackOptions = {}) {
   const { hasGateway = true } = options;
-  const database = await createMigratedDatabase();
+  const database = options.database ?? (await createMigratedDatabase());
   const inbox = await startSmtpInbox();
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'buriti-test-'));
   const clock = new TestClock();
