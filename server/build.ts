@@ -7,7 +7,8 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     admin: 'src/cli/main.ts',
-    decodeWorker: 'src/services/imports/reader/decodeWorker.js',
+    decodeWorker: 'src/services/imports/reader/decodeWorker.ts',
+    workbookWorker: 'src/services/finance/workbookWorker.ts',
     pdfProcess: 'src/services/referrals/files/pdfProcess.ts',
   },
   outdir: 'dist',

@@ -12,6 +12,7 @@ import { fetchPage, mapPage, type SortKey } from '../../db/pagination';
 import { AppError } from '../../errors';
 import type { Actor } from '../actors';
 import { recordAudit } from '../audit/recordAudit';
+import { processInBatches } from '../processInBatches';
 import * as queries from './reportQueries';
 
 type QueryRow = Record<string, unknown>;
@@ -68,19 +69,27 @@ function serializeTimestamps(row: QueryRow): QueryRow {
   );
 }
 
-export async function readReportPage<Name extends ReportName>(
+function fetchReportRows(
   context: DatabaseContext,
-  name: Name,
+  name: ReportName,
   query: ReportFilter & { cursor?: string },
   pageSize?: number,
-): Promise<Page<ReportRow<Name>>> {
+): Promise<Page<QueryRow>> {
   const { selectRows, sortKey, idColumn, direction } = REPORTS[name];
-  const page = await fetchPage<QueryRow>(selectRows(context, query), {
+  return fetchPage<QueryRow>(selectRows(context, query), {
     cursor: query.cursor,
     sortKeys: [sortKey, { column: idColumn, property: 'id', type: 'uuid' }],
     direction,
     pageSize,
   });
+}
+
+export async function readReportPage<Name extends ReportName>(
+  context: DatabaseContext,
+  name: Name,
+  query: ReportFilter & { cursor?: string },
+): Promise<Page<ReportRow<Name>>> {
+  const page = await fetchReportRows(context, name, query);
   return mapPage(page, (row) => serializeTimestamps(row) as ReportRow<Name>);
 }
 
@@ -91,7 +100,7 @@ export async function readReportForExport<Name extends ReportName>(
   name: Name,
   filter: ReportFilter,
 ): Promise<ReportRow<Name>[]> {
-  const { data, nextCursor } = await readReportPage(context, name, filter, MAX_EXPORT_ROWS);
+  const { data, nextCursor } = await fetchReportRows(context, name, filter, MAX_EXPORT_ROWS);
   if (nextCursor) {
     throw new AppError('invalid_input', {
       fields: { to: 'too_big' },
@@ -103,5 +112,7 @@ export async function readReportForExport<Name extends ReportName>(
     action: 'export',
     targetType: REPORTS[name].auditTarget,
   });
-  return data;
+  const rows: ReportRow<Name>[] = [];
+  await processInBatches(data, (row) => rows.push(serializeTimestamps(row) as ReportRow<Name>));
+  return rows;
 }

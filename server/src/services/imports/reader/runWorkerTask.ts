@@ -1,29 +1,23 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { startWorkerThread } from '../../../entryPoints';
 import { FileError } from '../importErrors';
+import type { TaskName, TaskRequest, TaskResult } from './decodeWorker';
 
-interface TaskResults {
-  /** Null for binary content. */
-  detectEncoding: string | null;
-  /** Each batch is an array of rows in the format of `v8.serialize`. */
-  readWorkbook: { name: string; batches: Uint8Array[] }[];
-}
-
+const WORKER_URL = new URL('decodeWorker', import.meta.url);
 const WORKER_START_ERROR_CODE = /MODULE_NOT_FOUND|^ERR_WORKER/;
 
-export async function runWorkerTask<Task extends keyof TaskResults>(
+export async function runWorkerTask<Task extends TaskName>(
   task: Task,
   content: Buffer,
-): Promise<TaskResults[Task]> {
+): Promise<TaskResult<Task>> {
   // Transferring one copy takes half the memory of a structured clone.
   const bytes = new Uint8Array(content);
-  const worker = new Worker(new URL('./decodeWorker.js', import.meta.url), {
-    workerData: { task, bytes },
+  const worker = startWorkerThread(WORKER_URL, {
+    workerData: { task, bytes } satisfies TaskRequest,
     transferList: [bytes.buffer],
-    execArgv: [],
   });
   try {
-    const [result] = (await once(worker, 'message')) as [TaskResults[Task]];
+    const [result] = (await once(worker, 'message')) as [TaskResult<Task>];
     return result;
   } catch (error) {
     if (WORKER_START_ERROR_CODE.test((error as NodeJS.ErrnoException).code ?? '')) throw error;

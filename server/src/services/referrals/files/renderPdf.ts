@@ -1,6 +1,5 @@
-import { fork } from 'node:child_process';
-import path from 'node:path';
 import { MAX_IMAGE_SIDE } from '@buriti/contracts/rules/referrals';
+import { startChildProcess } from '../../../entryPoints';
 import { AppError } from '../../../errors';
 import type { Bitmap, RenderRequest, RenderResponse } from './pdfProcess';
 
@@ -8,10 +7,7 @@ const RENDER_TIMEOUT_MS = 20_000;
 /** 256 MiB, in WebAssembly pages of 64 KiB. */
 const MAX_MEMORY_PAGES = 4096;
 
-// The child has the same form as this module: TypeScript source, or a bundle beside the server's.
-const MODULE_EXTENSION = path.extname(import.meta.url);
-const PROCESS_URL = new URL(`pdfProcess${MODULE_EXTENSION}`, import.meta.url);
-const LOADER_ARGUMENTS = MODULE_EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
+const PROCESS_URL = new URL('pdfProcess', import.meta.url);
 
 /** PDFium repairs a truncated file silently, which could drop part of the order. */
 function isTruncated(content: Buffer): boolean {
@@ -25,8 +21,8 @@ export async function renderPdf(
   timeoutMs = RENDER_TIMEOUT_MS,
 ): Promise<Bitmap[]> {
   if (isTruncated(content)) throw new AppError('file_corrupt');
-  const child = fork(PROCESS_URL, {
-    execArgv: [...LOADER_ARGUMENTS, `--wasm-max-mem-pages=${MAX_MEMORY_PAGES}`],
+  const child = startChildProcess(PROCESS_URL, {
+    execArgv: [`--wasm-max-mem-pages=${MAX_MEMORY_PAGES}`],
     // The child parses untrusted input, so it gets no secrets, and its output stays out of the log.
     env: {},
     stdio: 'ignore',
