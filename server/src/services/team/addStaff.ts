@@ -1,10 +1,12 @@
 import type { StaffInput } from '@buriti/contracts/staff/team';
 import type { DatabaseContext } from '../../context';
 import { mapConstraintErrors } from '../../db/mapConstraintErrors';
+import { enqueueJob } from '../../jobs/queue';
 import type { Actor } from '../actors';
 import { recordAudit } from '../audit/recordAudit';
 import { getStaffUser, type StaffUserRow } from '../auth/staffSessions';
 import { reserveResourceId, type Idempotency } from '../idempotency';
+import { SEND_INVITATION_JOB } from './invitations';
 import { buildAccessColumns, STAFF_CONSTRAINT_ERRORS } from './staffAccounts';
 
 export function addStaff(
@@ -26,6 +28,7 @@ export function addStaff(
         targetId: id,
         details: { role: input.role },
       });
+      await enqueueJob(trx, SEND_INVITATION_JOB, { staffId: id });
     }
     return getStaffUser({ db: trx, clock }, id);
   });

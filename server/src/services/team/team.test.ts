@@ -6,7 +6,8 @@ import { beforeEach, expect, test } from 'vitest';
 import { createEmployer, generateEmail } from '../../../../test/support/factories/accounts';
 import { createProvider } from '../../../../test/support/factories/catalogue';
 import { createStaff, type TestStaff } from '../../../../test/support/factories/staff';
-import { getLatestCode } from '../../../../test/support/mail';
+import { runDueJobs } from '../../../../test/support/jobs';
+import { getLatestCode, listMessagesTo } from '../../../../test/support/mail';
 import { setUpStack } from '../../../../test/support/setUpStack';
 
 const stack = await setUpStack();
@@ -27,6 +28,15 @@ async function countBlockedQueries(): Promise<number> {
   );
   return rows.length;
 }
+
+test("an added person is e-mailed the console's address", async () => {
+  const email = generateEmail();
+  await admin.api.call(teamApi.addStaff, { body: { email, role: 'finance' } });
+  await runDueJobs(stack.context);
+
+  const texts = listMessagesTo(stack.inbox, email).map(({ text }) => text);
+  expect(texts).toEqual([expect.stringContaining(`${stack.url}/console/`)]);
+});
 
 test('an added person can sign in, restricted to their organization', async () => {
   const email = generateEmail();
