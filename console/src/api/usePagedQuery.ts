@@ -6,8 +6,8 @@ import { useApiQuery, type ApiQueryOptions } from './useApiQuery';
 
 export const CURSOR_PARAM = 'cursor';
 
-type PagedEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
-type PageRow<E extends PagedEndpoint> = EndpointResponse<E>['data'][number];
+export type PagedEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
+export type PageRow<E extends PagedEndpoint> = EndpointResponse<E>['data'][number];
 
 /** For each cursor parameter, the cursors of the pages between the first and the current one. */
 type CursorHistory = Record<string, string[] | undefined>;

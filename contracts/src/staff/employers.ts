@@ -27,8 +27,11 @@ export const ELIGIBILITY_STATUSES = ['active', 'inactive'] as const;
 export const employerParams = z.object({ employerId: idField });
 const searchQuery = pageQuery.extend({ q: defineTextField(254).optional() });
 export type EmployerQuery = z.infer<typeof searchQuery>;
-const eligibilityQuery = searchQuery.extend({ status: z.enum(ELIGIBILITY_STATUSES).optional() });
-export type EligibilityQuery = z.infer<typeof eligibilityQuery>;
+const eligibilitySearchInput = pageQuery.extend({
+  text: defineTextField(254).optional(),
+  status: z.enum(ELIGIBILITY_STATUSES).optional(),
+});
+export type EligibilitySearchInput = z.infer<typeof eligibilitySearchInput>;
 
 export const employerInput = z.object({ name: nameField });
 export const eligibilityInput = z.object({
@@ -71,12 +74,12 @@ export const employerApi = {
     body: employerInput,
     response: wrapItem(employerSchema),
   }),
-  listEligibility: defineEndpoint({
-    method: 'get',
-    path: '/staff/employers/:employerId/eligibility',
-    summary: "Search an employer's list by CPF or work e-mail",
+  searchEligibility: defineEndpoint({
+    method: 'post',
+    path: '/staff/employers/:employerId/eligibility/search',
+    summary: "Search an employer's list by CPF or work e-mail. A POST keeps the search text out of URLs",
     params: employerParams,
-    query: eligibilityQuery,
+    body: eligibilitySearchInput,
     response: wrapPage(eligibilitySchema),
   }),
   addEligibility: defineEndpoint({

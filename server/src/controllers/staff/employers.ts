@@ -33,13 +33,13 @@ export const renameEmployer: StaffController<Api['renameEmployer']> = async ({
   data: await employers.renameEmployer(context, actor, params.employerId, body.name),
 });
 
-export const listEligibility: StaffController<Api['listEligibility']> = async ({
+export const searchEligibility: StaffController<Api['searchEligibility']> = async ({
   context,
   actor,
   params,
-  query,
+  body,
 }) =>
-  mapPage(await eligibility.listEligibility(context, actor, params.employerId, query), serializeEligibility);
+  mapPage(await eligibility.searchEligibility(context, actor, params.employerId, body), serializeEligibility);
 
 export const addEligibility: StaffController<Api['addEligibility']> = async ({
   context,

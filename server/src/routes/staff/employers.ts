@@ -8,7 +8,7 @@ export const employerRoutes = [
   defineRoute(api.createEmployer, allowStaff(), controller.createEmployer),
   defineRoute(api.getEmployer, allowStaff('employer'), controller.getEmployer),
   defineRoute(api.renameEmployer, allowStaff(), controller.renameEmployer),
-  defineRoute(api.listEligibility, allowStaff('employer'), controller.listEligibility),
+  defineRoute(api.searchEligibility, allowStaff('employer'), controller.searchEligibility),
   defineRoute(api.addEligibility, allowStaff('employer'), controller.addEligibility),
   defineRoute(api.updateEligibility, allowStaff('employer'), controller.updateEligibility),
 ];

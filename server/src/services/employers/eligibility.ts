@@ -2,7 +2,7 @@ import type { Page } from '@buriti/contracts/endpoint';
 import type {
   EligibilityChanges,
   EligibilityInput,
-  EligibilityQuery,
+  EligibilitySearchInput,
 } from '@buriti/contracts/staff/employers';
 import type { DatabaseContext } from '../../context';
 import { fetchPage } from '../../db/pagination';
@@ -15,19 +15,19 @@ import { requireEmployerAccess } from './employers';
 
 const PARTIAL_CPF = /^\d[\d.\s-]*$/;
 
-export async function listEligibility(
+export async function searchEligibility(
   context: DatabaseContext,
   actor: StaffActor,
   employerId: string,
-  { q, status, cursor }: EligibilityQuery,
+  { text, status, cursor }: EligibilitySearchInput,
 ): Promise<Page<EligibilityRow>> {
   await requireEmployerAccess(context, actor, employerId);
   const query = context.db('eligibility').where({ employer_id: employerId });
   if (status) query.where({ active: status === 'active' });
-  if (q) {
+  if (text) {
     query.where((matches) => {
-      matches.whereRaw('strpos(work_email, ?) > 0', [q.toLowerCase()]);
-      if (PARTIAL_CPF.test(q)) matches.orWhereRaw('strpos(cpf, ?) > 0', [q.replace(/\D/g, '')]);
+      matches.whereRaw('strpos(work_email, ?) > 0', [text.toLowerCase()]);
+      if (PARTIAL_CPF.test(text)) matches.orWhereRaw('strpos(cpf, ?) > 0', [text.replace(/\D/g, '')]);
     });
   }
   return fetchPage<EligibilityRow>(query, {

@@ -47,18 +47,18 @@ describe('employers', () => {
 describe("an employer's list", () => {
   it('shows nothing but what the employer supplied', async () => {
     await createMember(stack, { employer_id: params.employerId, personal_email: 'ana@pessoal.example' });
-    const { data } = await staff.api.call(employerApi.listEligibility, { params });
+    const { data } = await staff.api.call(employerApi.searchEligibility, { params, body: {} });
     expect(data.map(Object.keys)).toEqual([['id', 'cpf', 'workEmail', 'active']]);
   });
 
-  it.each(['529.982', '52998224725', 'ANA_'])('is searched by %s', async (q) => {
+  it.each(['529.982', '52998224725', 'ANA_'])('is searched by %s', async (text) => {
     await createEligibility(stack, {
       employer_id: params.employerId,
       cpf: '01234567890',
       work_email: 'anabela@empresa.example',
     });
     await staff.api.call(employerApi.addEligibility, { params, body: ANA });
-    const { data } = await staff.api.call(employerApi.listEligibility, { params, query: { q } });
+    const { data } = await staff.api.call(employerApi.searchEligibility, { params, body: { text } });
     expect(data).toMatchObject([{ cpf: '52998224725', workEmail: 'ana_lima@empresa.example' }]);
   });
 

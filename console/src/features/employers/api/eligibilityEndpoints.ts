@@ -2,7 +2,7 @@ import { employerApi } from '@buriti/contracts/staff/employers';
 
 /** The list itself and the totals, which a change to any row makes stale. */
 export const ELIGIBILITY_ENDPOINTS = [
-  employerApi.listEligibility,
+  employerApi.searchEligibility,
   employerApi.getEmployer,
   employerApi.listEmployers,
 ];

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { usePagedQuery } from '../../../api/usePagedQuery';
+import { usePagedSearch } from '../../../api/usePagedSearch';
 import { FilterBar } from '../../../components/filters/FilterBar';
 import { FilterSelect } from '../../../components/filters/FilterSelect';
 import { SearchBox } from '../../../components/filters/SearchBox';
@@ -20,14 +20,18 @@ import { useUrlFilters } from '../../../hooks/useUrlFilters';
 import { ELIGIBILITY_ENDPOINTS } from '../api/eligibilityEndpoints';
 import { PersonDialog } from './PersonDialog';
 
-const FILTER_SCHEMAS = { q: z.string(), status: z.enum(ELIGIBILITY_STATUSES) };
+const FILTER_SCHEMAS = { status: z.enum(ELIGIBILITY_STATUSES) };
 
 export function EligibilityTable({ employerId }: { employerId: string }) {
   const { t } = useTranslation();
   const [filters, setFilters] = useUrlFilters(FILTER_SCHEMAS);
+  const [searchText, setSearchText] = useState<string>();
   const [personToEdit, setPersonToEdit] = useState<Eligibility>();
   const [personToDeactivate, setPersonToDeactivate] = useState<Eligibility>();
-  const list = usePagedQuery(employerApi.listEligibility, { params: { employerId }, query: filters });
+  const list = usePagedSearch(employerApi.searchEligibility, {
+    params: { employerId },
+    body: { text: searchText, status: filters.status },
+  });
   const update = useApiMutation(employerApi.updateEligibility, {
     invalidates: ELIGIBILITY_ENDPOINTS,
     successMessage: t('common.saved'),
@@ -80,7 +84,7 @@ export function EligibilityTable({ employerId }: { employerId: string }) {
   return (
     <>
       <FilterBar>
-        <SearchBox label={t('employers.list.search')} value={filters.q} onChange={(q) => setFilters({ q })} />
+        <SearchBox label={t('employers.list.search')} value={searchText} onChange={setSearchText} />
         <FilterSelect
           label={t('common.status')}
           value={filters.status}
@@ -94,7 +98,7 @@ export function EligibilityTable({ employerId }: { employerId: string }) {
         columns={columns}
         getRowKey={(person) => person.id}
         empty={
-          filters.q || filters.status
+          searchText || filters.status
             ? { icon: SearchX, title: t('employers.list.noMatch'), message: t('employers.noMatchHint') }
             : { icon: Users, title: t('employers.list.empty'), message: t('employers.list.emptyHint') }
         }

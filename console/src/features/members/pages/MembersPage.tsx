@@ -1,8 +1,9 @@
 import { memberRoleSchema } from '@buriti/contracts/api/member';
-import { isSearchable, type MemberSummary } from '@buriti/contracts/staff/members';
+import { isSearchable, staffMemberApi, type MemberSummary } from '@buriti/contracts/staff/members';
 import { UserSearch } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePagedSearch } from '../../../api/usePagedSearch';
 import { FilterBar } from '../../../components/filters/FilterBar';
 import { FilterSelect } from '../../../components/filters/FilterSelect';
 import { SearchBox } from '../../../components/filters/SearchBox';
@@ -13,7 +14,6 @@ import { TitleCell } from '../../../components/table/TitleCell';
 import { LinkButton } from '../../../components/ui/LinkButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { useUrlFilters } from '../../../hooks/useUrlFilters';
-import { useMemberSearch } from '../api/useMemberSearch';
 import { MemberBadges } from '../components/MemberBadges';
 
 export function MembersPage() {
@@ -22,7 +22,9 @@ export function MembersPage() {
   const [{ role }, setFilters] = useUrlFilters({ role: memberRoleSchema });
   const [searchText, setSearchText] = useState<string>();
   const isTooShort = searchText !== undefined && !isSearchable(searchText);
-  const list = useMemberSearch(isTooShort ? undefined : searchText, role);
+  const list = usePagedSearch(staffMemberApi.searchMembers, {
+    body: { text: isTooShort ? undefined : searchText, role },
+  });
 
   const getName = (member: MemberSummary) => member.name ?? t('members.noProfile');
   const columns: Column<MemberSummary>[] = [
