@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { bookingApi, MAX_LIVE_HOLDS } from '@buriti/contracts/api/bookings';
 import { addMinutes } from 'date-fns';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { createDependant, createMember, deactivateMember } from '../../../../test/support/factories/accounts';
 import {
   createHeldBooking,
@@ -171,4 +171,38 @@ test('concurrent requests with one Idempotency-Key return the same booking', asy
     member.api.call(bookingApi.createBooking, { body, headers: { 'Idempotency-Key': 'key' } });
   const [first, second] = await Promise.all([sendRequest(), sendRequest()]);
   expect(second).toEqual(first);
+});
+
+describe('the bookings event', () => {
+  function recordBookingEvents(memberId: string): string[] {
+    const topics: string[] = [];
+    const unsubscribe = stack.context.eventHub.subscribe([`member:${memberId}`], {
+      onEvent: (topic) => {
+        if (topic === 'bookings') topics.push(topic);
+      },
+      onShutdown: () => undefined,
+    });
+    onTestFinished(unsubscribe);
+    return topics;
+  }
+
+  test('is published for a new hold', async () => {
+    const member = await createMember(stack);
+    const events = recordBookingEvents(member.id);
+
+    await createHeldBooking(stack, member);
+
+    await expect.poll(() => events).toHaveLength(1);
+  });
+
+  test('is published again by a replay, in case the first request failed after its commit', async () => {
+    const { member, body } = await prepareRequest();
+    const events = recordBookingEvents(member.id);
+    const request = { body, headers: { 'Idempotency-Key': 'key' } };
+
+    await member.api.call(bookingApi.createBooking, request);
+    await member.api.call(bookingApi.createBooking, request);
+
+    await expect.poll(() => events).toHaveLength(2);
+  });
 });
