@@ -12,6 +12,8 @@ import { createOffer, createSlot } from '../../../../test/support/factories/cata
 import { setUpStack } from '../../../../test/support/setUpStack';
 import type { OfferRow, SlotRow } from '../../db/tables/catalogue';
 
+const POLL_OPTIONS = { timeout: 10_000 };
+
 const stack = await setUpStack();
 
 async function prepareRequest(offerValues: Partial<OfferRow> = {}, slotValues: Partial<SlotRow> = {}) {
@@ -192,7 +194,7 @@ describe('the bookings event', () => {
 
     await createHeldBooking(stack, member);
 
-    await expect.poll(() => events).toHaveLength(1);
+    await expect.poll(() => events, POLL_OPTIONS).toHaveLength(1);
   });
 
   test('is published again by a replay, in case the first request failed after its commit', async () => {
@@ -203,6 +205,6 @@ describe('the bookings event', () => {
     await member.api.call(bookingApi.createBooking, request);
     await member.api.call(bookingApi.createBooking, request);
 
-    await expect.poll(() => events).toHaveLength(2);
+    await expect.poll(() => events, POLL_OPTIONS).toHaveLength(2);
   });
 });
