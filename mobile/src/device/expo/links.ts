@@ -1,9 +1,8 @@
+import { PAYMENT_RETURN_LINK } from '@buriti/contracts/api/payments';
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
 import { Platform } from 'react-native';
 import type { Links } from '../links';
-
-const PAYMENT_RETURN_PATH = 'payment-return';
 
 export function createExpoLinks(): Links {
   return {
@@ -13,7 +12,7 @@ export function createExpoLinks(): Links {
     },
     async openHostedForm(url) {
       // An ephemeral session shares no cookies with Safari, so iOS shows no "wants to sign in" prompt.
-      await WebBrowser.openAuthSessionAsync(url, Linking.createURL(PAYMENT_RETURN_PATH), {
+      await WebBrowser.openAuthSessionAsync(url, PAYMENT_RETURN_LINK, {
         preferEphemeralSession: true,
       });
     },

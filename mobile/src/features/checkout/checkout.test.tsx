@@ -98,6 +98,24 @@ describe('Checkout', () => {
     expect(screen.getByText(/Já pagou\?/)).toBeOnTheScreen();
     expect(getNavigationActions()).toEqual([]);
   });
+
+  test('does not open the card form after the member has left', async () => {
+    const options = buildBookingScreenOptions(buildHeldBooking());
+    let releaseResponse: () => void = jest.fn();
+    options.api.respond(paymentApi.createPayment, async () => {
+      await new Promise<void>((resolve) => (releaseResponse = resolve));
+      return { data: { ...buildPayment({ status: 'pending' }), url: 'https://gateway.example/1' } };
+    });
+    const { device, queryClient } = await renderScreen(CheckoutScreen, options);
+    await userEvent.press(await screen.findByRole('button', { name: /^Pagar/ }));
+    await waitFor(() => expect(options.api.getRequests(paymentApi.createPayment)).toHaveLength(1));
+
+    await screen.unmountAsync();
+    releaseResponse();
+
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+    expect(device.links.openHostedForm).not.toHaveBeenCalled();
+  });
 });
 
 test('Booking confirmed shows the amount and instalments that the gateway confirmed', async () => {

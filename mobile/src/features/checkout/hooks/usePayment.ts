@@ -38,12 +38,16 @@ export function usePayment(booking: Booking) {
   });
   const paymentMutation = useMutation({
     mutationFn: (instalments: number) => gateway.createPayment(booking.id, instalments),
-    onSuccess: (url) => formMutation.mutate(url),
     onSettled: refreshBookings,
   });
 
+  function startPayment(instalments: number): void {
+    // A callback passed to mutate() is skipped after unmount, so the form never opens over another screen.
+    paymentMutation.mutate(instalments, { onSuccess: (url) => formMutation.mutate(url) });
+  }
+
   return {
-    startPayment: paymentMutation.mutate,
+    startPayment,
     isStarting: paymentMutation.isPending,
     isAwaitingGateway,
     error: paymentMutation.error ?? formMutation.error,
