@@ -30,3 +30,11 @@ test('an event that overtakes a response in flight causes another fetch', async 
 
   expect(queryClient.getQueryData(queryKeys.support)).toEqual(['question', 'reply']);
 });
+
+test.each([
+  { state: 'loaded', initialData: ['offer'], expected: false },
+  { state: 'not loaded', initialData: undefined, expected: true },
+])('a stale search that is $state fetches on reconnect: $expected', ({ initialData, expected }) => {
+  const options = { queryKey: queryKeys.offerSearch, initialData, staleTime: 0 };
+  expect(new QueryObserver(createQueryClient(), options).shouldFetchOnReconnect()).toBe(expected);
+});

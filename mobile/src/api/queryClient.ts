@@ -20,6 +20,11 @@ export function createQueryClient(): QueryClient {
     },
   });
   for (const root of PERSISTED_ROOTS) queryClient.setQueryDefaults(queryKeys[root], { gcTime: Infinity });
+  // Refetching a search repeats each loaded page in series, and Offer detail revalidates the price anyway.
+  queryClient.setQueryDefaults(queryKeys.offerSearch, {
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: (query) => query.state.data === undefined,
+  });
   return queryClient;
 }
 

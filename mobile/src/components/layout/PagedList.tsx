@@ -54,7 +54,8 @@ export function PagedList<Item extends { id: string }>({
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
       ListFooterComponent={<NextPageState query={query} />}
       onEndReached={query.loadMore}
-      onEndReachedThreshold={1}
+      // In viewport heights: early enough for the next page to arrive on a slow connection.
+      onEndReachedThreshold={4}
       // Otherwise a row inserted at the top, such as a new booking, lands above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
