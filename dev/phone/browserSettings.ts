@@ -10,8 +10,9 @@ function readParameter(name: string): string | undefined {
 
 /** Settings come from the page's address at run time, so that one export serves any number of servers. */
 export function readBrowserSettings(): Settings {
-  const apiUrl = readParameter('api') ?? process.env.EXPO_PUBLIC_API_URL;
-  if (!apiUrl) throw new Error('Set the api query parameter or EXPO_PUBLIC_API_URL to the server origin');
+  const apiUrl: unknown = readParameter('api') ?? process.env.EXPO_PUBLIC_API_URL;
+  if (typeof apiUrl !== 'string')
+    throw new Error('Set the api query parameter or EXPO_PUBLIC_API_URL to the server origin');
   return {
     apiUrl: new URL(apiUrl).origin,
     supportPhone: '0800 000 0000',

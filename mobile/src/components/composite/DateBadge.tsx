@@ -1,6 +1,7 @@
 import { radius, spacing } from '@buriti/contracts/tokens';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowLayout } from '../../theme/fontScale';
 import { useColors } from '../../theme/useColors';
 import { Text } from '../ui/Text';
 
@@ -8,6 +9,9 @@ import { Text } from '../ui/Text';
 export function DateBadge({ date }: { date: string }) {
   const colors = useColors();
   const { day, month } = useFormat().formatDateParts(date);
+  const isNarrowLayout = useIsNarrowLayout();
+  if (isNarrowLayout) return null;
+
   return (
     <View style={[styles.badge, { borderColor: colors.line }]}>
       <Text variant="small" color="primary">

@@ -19,7 +19,7 @@ export function PricePair({ privatePriceCents, memberPriceCents, large = false }
   const memberPrice = formatMoney(memberPriceCents);
   const percent = getDiscountPercent(privatePriceCents, memberPriceCents);
   const memberPriceText = (
-    <Text variant={large ? 'display' : 'price'} color="price" maxFontSizeMultiplier={1.5}>
+    <Text variant={large ? 'display' : 'price'} color="price">
       {memberPrice}
     </Text>
   );

@@ -1,7 +1,8 @@
 import { radius, spacing } from '@buriti/contracts/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '../../theme/fontScale';
 import { useColors } from '../../theme/useColors';
 import { Overlay } from '../layout/Overlay';
 import { Button } from '../ui/Button';
@@ -35,44 +36,52 @@ export function ConfirmDialog({ visible, title, busy = false, ...props }: Confir
 
   return (
     <Overlay label={title} onDismiss={handleDismiss}>
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        style={[styles.dialog, { backgroundColor: colors.card }]}
-        contentContainerStyle={styles.content}
-      >
-        <Text role="heading" aria-level={2} variant="title">
-          {title}
-        </Text>
-        <Text color="textSecondary">{props.message}</Text>
-        {props.children}
-        <ButtonRow>
-          <Button
-            variant="tonal"
-            label={props.cancelLabel ?? t('common.actions.cancel')}
-            disabled={busy}
-            onPress={props.onDismiss}
-          />
-          <Button
-            variant={props.danger ? 'danger' : 'primary'}
-            label={props.confirmLabel}
-            busy={busy}
-            onPress={props.onConfirm}
-          />
-        </ButtonRow>
-      </ScrollView>
+      <View style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.line }]}>
+        <ScrollView
+          tabIndex={0}
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.body}
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" aria-level={2} variant="title">
+            {title}
+          </Text>
+          <Text color="textSecondary">{props.message}</Text>
+          {props.children}
+        </ScrollView>
+        <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+          <ButtonRow>
+            <Button
+              variant="tonal"
+              label={props.cancelLabel ?? t('common.actions.cancel')}
+              disabled={busy}
+              onPress={props.onDismiss}
+            />
+            <Button
+              variant={props.danger ? 'danger' : 'primary'}
+              label={props.confirmLabel}
+              busy={busy}
+              onPress={props.onConfirm}
+            />
+          </ButtonRow>
+        </MaxFontScaleContext>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    flexGrow: 0,
+    gap: spacing.lg,
+    padding: spacing.xl,
     width: '90%',
     maxWidth: 420,
     maxHeight: '85%',
     alignSelf: 'center',
     borderRadius: radius.card,
+    borderWidth: 1,
   },
-  content: { gap: spacing.lg, padding: spacing.xl },
+  body: { flexGrow: 0 },
+  content: { gap: spacing.md },
 });

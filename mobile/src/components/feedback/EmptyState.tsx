@@ -1,5 +1,6 @@
 import { spacing } from '@buriti/contracts/tokens';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortLayout } from '../../theme/fontScale';
 import type { Tone } from '../../theme/tones';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
@@ -16,9 +17,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, actionLabel, onAction, tone }: EmptyStateProps) {
+  const isShortLayout = useIsShortLayout();
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={72} />
+    <View style={[styles.container, isShortLayout && styles.shortContainer]}>
+      <IconTile icon={icon} tone={tone} size={isShortLayout ? 56 : 72} />
       <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}
       </Text>
@@ -41,5 +43,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxxl,
   },
+  shortContainer: { paddingVertical: spacing.xs },
   action: { maxWidth: '100%', marginTop: spacing.sm },
 });

@@ -43,16 +43,16 @@ export function BottomSheet({ visible, title, onDismiss, fullHeight = false, chi
         handleComponent={SheetHandle}
         style={[styles.sheet, { backgroundColor: colors.card }]}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+        <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+          <View style={{ backgroundColor: colors.card }}>
             <View style={styles.header}>
               <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
             </View>
-            {children}
           </View>
+          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>{children}</View>
         </BottomSheetScrollView>
       </Sheet>
     </Overlay>
@@ -68,6 +68,13 @@ const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radius.header, borderTopRightRadius: radius.header },
   handle: { width: 40, height: 4, borderRadius: 2, alignSelf: 'center', marginVertical: spacing.sm },
   content: { ...contentColumn, gap: spacing.md, paddingHorizontal: spacing.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    ...contentColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   title: { flex: 1 },
 });

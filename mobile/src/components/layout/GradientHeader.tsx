@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { brand } from '../../theme/brand';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext, useIsShortLayout } from '../../theme/fontScale';
 import { contentColumn, MIN_TOUCH_SIZE } from '../../theme/layout';
 import { GradientFill } from '../ui/GradientFill';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-// The header does not scroll, so unbounded text scaling would leave no room for the content.
-const MAX_FONT_SCALE = 1.4;
+/** Longer titles, such as a full name or a catalogue's service name, are set in smaller type. */
+const MAX_LARGE_TITLE_LENGTH = 36;
 
 export interface HeaderProps {
   title: string;
@@ -27,6 +28,8 @@ export function GradientHeader(props: HeaderProps & { onBack?: () => void }) {
   const { title, subtitle, eyebrow, onBack } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShortLayout = useIsShortLayout();
+  const largeTitleVariant = onBack ? 'title' : 'hero';
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <GradientFill colors={brand.headerGradient} />
@@ -34,45 +37,40 @@ export function GradientHeader(props: HeaderProps & { onBack?: () => void }) {
         <View style={[styles.circle, styles.topCircle]} />
         <View style={[styles.circle, styles.bottomCircle]} />
       </View>
-      <View style={styles.content}>
-        <View style={styles.titleRow}>
-          {onBack && (
-            <IconButton
-              variant="header"
-              icon="chevron-back"
-              label={t('common.actions.back')}
-              onPress={onBack}
-            />
-          )}
-          <View style={styles.titles}>
-            {eyebrow ? <SecondaryLine text={eyebrow} /> : null}
-            <Text
-              role="heading"
-              variant={onBack ? 'title' : 'hero'}
-              numberOfLines={3}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            {subtitle ? <SecondaryLine text={subtitle} /> : null}
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+        <View style={[styles.content, isShortLayout && styles.shortContent]}>
+          <View style={styles.titleRow}>
+            {onBack && (
+              <IconButton
+                variant="header"
+                icon="chevron-back"
+                label={t('common.actions.back')}
+                onPress={onBack}
+              />
+            )}
+            <View style={styles.titles}>
+              {eyebrow ? <SecondaryLine text={eyebrow} /> : null}
+              <Text
+                role="heading"
+                variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'button' : largeTitleVariant}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              {subtitle ? <SecondaryLine text={subtitle} /> : null}
+            </View>
+            {props.headerAction}
           </View>
-          {props.headerAction}
+          {props.headerContent}
         </View>
-        {props.headerContent}
-      </View>
+      </MaxFontScaleContext>
     </View>
   );
 }
 
 function SecondaryLine({ text }: { text: string }) {
   return (
-    <Text
-      variant="caption"
-      numberOfLines={3}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={styles.secondaryLine}
-    >
+    <Text variant="caption" numberOfLines={3} style={styles.secondaryLine}>
       {text}
     </Text>
   );
@@ -90,6 +88,7 @@ const styles = StyleSheet.create({
   topCircle: { width: 160, height: 160, top: -76, right: -56 },
   bottomCircle: { width: 110, height: 110, bottom: -60, left: -56 },
   content: { ...contentColumn, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  shortContent: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.lg },
   titleRow: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
   title: { color: brand.onGradient },

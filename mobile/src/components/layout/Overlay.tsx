@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { brand } from '../../theme/brand';
+import { MaxFontScaleContext } from '../../theme/fontScale';
 
 interface OverlayProps {
   /** The accessible name of the dialog. */
@@ -27,7 +28,8 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
         {/* An Android modal is a separate native root, so it needs its own gesture root. */}
         <GestureHandlerRootView style={styles.container}>
           <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-          {children}
+          {/* An overlay that a header or footer opens must not inherit its limit. */}
+          <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>

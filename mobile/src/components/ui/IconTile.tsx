@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { brand } from '../../theme/brand';
+import { useIsNarrowLayout } from '../../theme/fontScale';
 import { TONES, type Tone } from '../../theme/tones';
 import { useColors } from '../../theme/useColors';
 import { GradientFill } from './GradientFill';
@@ -14,6 +15,9 @@ interface IconTileProps {
 
 export function IconTile({ icon, tone = 'info', size = 40, gradient = false }: IconTileProps) {
   const colors = useColors();
+  const isNarrowLayout = useIsNarrowLayout();
+  if (isNarrowLayout) return null;
+
   const { text, tint } = TONES[tone];
   return (
     <View

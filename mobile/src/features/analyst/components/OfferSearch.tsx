@@ -31,6 +31,7 @@ export function OfferSearch({ memberCity, answerForm }: { memberCity: string; an
     <>
       <SearchField
         label={t('analyst.search.label')}
+        placeholder={t('analyst.search.label')}
         value={inputText}
         maxLength={MAX_SEARCH_LENGTH}
         onChangeText={changeText}

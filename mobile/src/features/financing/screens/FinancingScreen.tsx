@@ -1,4 +1,3 @@
-import { CATEGORIES } from '@buriti/contracts/api/offers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -21,17 +20,11 @@ export function FinancingScreen({ route }: ScreenProps<'Financing'>) {
   const header = (
     <>
       <Notice tone="info" message={t('financing.notice')} />
-      <ChipGroup label={t('financing.category')}>
-        <Chip label={t('financing.allCategories')} selected={!category} onPress={clearCategory} />
-        {CATEGORIES.map((option) => (
-          <Chip
-            key={option}
-            label={t(`common.categories.${option}`)}
-            selected={option === category}
-            onPress={() => setCategory(option)}
-          />
-        ))}
-      </ChipGroup>
+      {category && (
+        <ChipGroup>
+          <Chip removable label={t(`common.categories.${category}`)} onPress={clearCategory} />
+        </ChipGroup>
+      )}
       <OfflineNote />
     </>
   );

@@ -13,6 +13,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useIsNarrowLayout } from '../../../theme/fontScale';
 import { usePaymentOptions } from '../hooks/usePaymentOptions';
 import { InstalmentTable } from './InstalmentTable';
 
@@ -20,6 +21,7 @@ export function PriceCard({ offer }: { offer: OfferSummary }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const navigation = useAppNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const [isTableVisible, setTableVisible] = useState(false);
   const totalCents = offer.memberPriceCents;
   const maxInstalments = getMaxInstalments(totalCents, usePaymentOptions().data?.limits);
@@ -29,7 +31,7 @@ export function PriceCard({ offer }: { offer: OfferSummary }) {
     <Card>
       <PricePair large privatePriceCents={offer.privatePriceCents} memberPriceCents={totalCents} />
       <Divider />
-      <View style={styles.instalments}>
+      <View style={!isNarrowLayout && styles.instalments}>
         <Text variant="caption" color="textSecondary" style={styles.summary}>
           {t('offers.instalments.summary', { count: maxInstalments, amount })}
         </Text>
@@ -37,7 +39,7 @@ export function PriceCard({ offer }: { offer: OfferSummary }) {
           variant="text"
           label={t('offers.instalments.show')}
           onPress={() => setTableVisible(true)}
-          style={styles.link}
+          style={isNarrowLayout ? styles.stackedLink : styles.link}
         />
       </View>
       {offer.financeable && (
@@ -63,7 +65,8 @@ export function PriceCard({ offer }: { offer: OfferSummary }) {
 
 const styles = StyleSheet.create({
   instalments: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  summary: { flex: 1 },
+  summary: { flexGrow: 1, flexShrink: 1 },
   // Aligns the label with the card's content while the touch target keeps its full size.
   link: { maxWidth: '55%', margin: -spacing.md, marginLeft: -spacing.sm },
+  stackedLink: { alignSelf: 'flex-start', marginLeft: -spacing.md },
 });

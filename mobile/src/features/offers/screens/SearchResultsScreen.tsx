@@ -38,7 +38,7 @@ export function SearchResultsScreen({ route }: ScreenProps<'SearchResults'>) {
       <View style={styles.searchField}>
         <SearchField
           label={t('offers.search.label')}
-          placeholder={t('offers.search.placeholder')}
+          placeholder={t('offers.search.shortPlaceholder')}
           value={inputText}
           maxLength={MAX_SEARCH_LENGTH}
           autoFocus={!initialText && !initialCategory}

@@ -8,6 +8,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useCallPhone } from '../../../hooks/useCallPhone';
 import { useSettings } from '../../../providers/environment';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '../../../theme/fontScale';
 import { Composer } from '../components/Composer';
 import { MessageList } from '../components/MessageList';
 import { useMarkRepliesRead } from '../hooks/useMarkRepliesRead';
@@ -39,7 +40,9 @@ export function SupportScreen() {
       footer={<Composer onSend={outbox.sendMessage} />}
     >
       <View style={styles.banner}>
-        <EmergencyBanner />
+        <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+          <EmergencyBanner />
+        </MaxFontScaleContext>
       </View>
       {messages.length + outbox.unsentMessages.length > 0 ? (
         <MessageList query={messagesQuery} outbox={outbox} />
