@@ -12,9 +12,15 @@ export interface ComboboxControlProps {
   invalid?: boolean;
 }
 
+export interface SearchOption {
+  id: string;
+  name: string;
+  detail?: string | null;
+}
+
 interface SearchComboboxProps extends ComboboxControlProps {
   selectedLabel: string;
-  options: { id: string; name: string; detail?: string | null }[];
+  options: SearchOption[];
   /** Hides `options`, so that Enter cannot select a match of earlier text. */
   isSearching?: boolean;
   hasFailed?: boolean;
