@@ -38,3 +38,22 @@ export const AUDIT_TARGETS = [
   'staff',
 ] as const;
 export type AuditTarget = (typeof AUDIT_TARGETS)[number];
+
+export type AuditDetailName =
+  | 'role'
+  | 'active'
+  | 'status'
+  | 'privatePriceCents'
+  | 'memberPriceCents'
+  | 'premiumCents'
+  | 'offerCount'
+  | 'rowCount'
+  | 'addedCount'
+  | 'changedCount'
+  | 'unchangedCount'
+  | 'refusedCount'
+  | 'deactivatedCount'
+  | 'emailChanged'
+  | 'workEmailChanged'
+  | 'personalEmailChanged'
+  | 'endSessions';

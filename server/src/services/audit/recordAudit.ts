@@ -1,8 +1,10 @@
-import type { AuditAction, AuditTarget } from '@buriti/contracts/staff/auditTerms';
+import type { AuditAction, AuditDetailName, AuditTarget } from '@buriti/contracts/staff/auditTerms';
 import type { Knex } from 'knex';
 import type { Clock } from '../../config/clock';
 import type { AuditEntryRow } from '../../db/tables/staff';
 import type { Actor } from '../actors';
+
+export type AuditDetails = Partial<Record<AuditDetailName, AuditEntryRow['details'][string]>>;
 
 interface AuditEntry {
   actor: Actor;
@@ -12,7 +14,7 @@ interface AuditEntry {
   /** The member whose data was read or changed. */
   memberId?: string | null;
   /** Counts, amounts and enum values only. The log outlives accounts, so never personal data or free text. */
-  details?: AuditEntryRow['details'];
+  details?: AuditDetails;
 }
 
 /** For a change, pass its transaction as `db`, so that the entry and the change commit together. */

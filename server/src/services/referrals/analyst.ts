@@ -2,9 +2,8 @@ import type { AuditAction } from '@buriti/contracts/staff/auditTerms';
 import type { Knex } from 'knex';
 import type { Clock } from '../../config/clock';
 import type { ReferralRow } from '../../db/tables/referrals';
-import type { AuditEntryRow } from '../../db/tables/staff';
 import type { MemberActor, StaffActor } from '../actors';
-import { recordAudit } from '../audit/recordAudit';
+import { recordAudit, type AuditDetails } from '../audit/recordAudit';
 
 /** A member with the analyst role, in the app, or a staff user, in the console. */
 export type Analyst = MemberActor | StaffActor;
@@ -13,7 +12,7 @@ interface ReferralAuditEntry {
   analyst: Analyst;
   action: AuditAction;
   referral: Pick<ReferralRow, 'id' | 'member_id'>;
-  details?: AuditEntryRow['details'];
+  details?: AuditDetails;
 }
 
 export function auditReferral(db: Knex, clock: Clock, entry: ReferralAuditEntry): Promise<void> {

@@ -1,15 +1,15 @@
 import type { AuditEntry } from '@buriti/contracts/staff/audit';
+import type { AuditDetailName } from '@buriti/contracts/staff/auditTerms';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 
 type Details = AuditEntry['details'];
 type TextsByName = Record<string, string | undefined>;
 
-/** Lists the details that have a text under `audit.details`. Others are omitted, so that no raw key shows. */
 export function AuditDetails({ details }: { details: Details }) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormat();
-  const labels = t('audit.details', { returnObjects: true });
+  const labels: Record<AuditDetailName, string> = t('audit.details', { returnObjects: true });
   const enumTexts: TextsByName = {
     ...t('enums.staffRole', { returnObjects: true }),
     ...t('enums.bookingStatus', { returnObjects: true }),
