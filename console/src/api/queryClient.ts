@@ -7,7 +7,7 @@ import { setSessionHint } from './sessionHint';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { topics?: EventTopic[] };
+    queryMeta: { topics?: EventTopic[]; memberId?: string };
   }
 }
 

@@ -10,6 +10,8 @@ export interface ApiQueryOptions<Response> extends Pick<
 > {
   /** The live events that refetch the query. */
   topics?: EventTopic[];
+  /** Ignores the live events that name another member. */
+  memberId?: string;
   /** Keeps the previous response on screen while a changed input loads. */
   keepsPreviousData?: boolean;
 }
@@ -24,12 +26,12 @@ export function buildQueryOptions<E extends Endpoint>(endpoint: E, input: Endpoi
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
-  { topics, keepsPreviousData, ...options }: ApiQueryOptions<EndpointResponse<E>> = {},
+  { topics, memberId, keepsPreviousData, ...options }: ApiQueryOptions<EndpointResponse<E>> = {},
 ): UseQueryResult<EndpointResponse<E>> {
   return useQuery<EndpointResponse<E>>({
     ...buildQueryOptions(endpoint, input),
     ...options,
-    meta: { topics },
+    meta: { topics, memberId },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -1,6 +1,6 @@
 import type { LiveEvent } from '@buriti/contracts/api/events';
 import { staffSessionApi } from '@buriti/contracts/staff/session';
-import { focusManager, type QueryFilters } from '@tanstack/react-query';
+import { focusManager, type Query, type QueryFilters } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { queryClient } from './queryClient';
@@ -9,10 +9,14 @@ const RECONNECT_DELAY_MS = 5_000;
 
 const subscribeToVisibility = (onChange: () => void) => focusManager.subscribe(onChange);
 
-async function refetchQueries({ topic }: LiveEvent): Promise<void> {
-  const filters: QueryFilters = {
-    predicate: ({ meta }) => meta?.topics !== undefined && (topic === 'all' || meta.topics.includes(topic)),
-  };
+function isQueryAffected({ meta }: Query, { topic, memberId }: LiveEvent): boolean {
+  if (!meta?.topics) return false;
+  if (memberId && meta.memberId && memberId !== meta.memberId) return false;
+  return topic === 'all' || meta.topics.includes(topic);
+}
+
+async function refetchQueries(event: LiveEvent): Promise<void> {
+  const filters: QueryFilters = { predicate: (query) => isQueryAffected(query, event) };
   // A first fetch that is in flight may predate the change, and invalidation alone would reuse it.
   await queryClient.cancelQueries({ ...filters, type: 'active' });
   await queryClient.invalidateQueries(filters);

@@ -8,6 +8,8 @@ export type EventTopic = 'account' | 'sessions' | 'bookings' | 'referrals' | 'an
  */
 export interface LiveEvent {
   topic: EventTopic | 'all';
+  /** Sent only to support staff and admins: the member whose thread or bookings changed. */
+  memberId?: string;
 }
 
 /** The server writes an SSE comment at this interval; a longer silence means the connection is dead. */

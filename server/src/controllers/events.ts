@@ -30,8 +30,8 @@ export const streamEvents: Controller<typeof eventApi.streamEvents, MemberActor 
   const writeFrame = (frame: string) => {
     if (!response.writableEnded) response.write(`${frame}\n\n`);
   };
-  const sendEvent = (topic: LiveEvent['topic']) => {
-    writeFrame(`data: ${JSON.stringify({ topic } satisfies LiveEvent)}`);
+  const sendEvent = (topic: LiveEvent['topic'], memberId?: string) => {
+    writeFrame(`data: ${JSON.stringify({ topic, memberId } satisfies LiveEvent)}`);
     if (topic !== 'sessions') return;
     isSessionLive(context, actor).then((isLive) => {
       if (!isLive) endStream();

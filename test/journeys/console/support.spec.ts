@@ -56,6 +56,23 @@ test('support cancels and refunds a booking beside the thread', async ({ page, s
   });
 });
 
+test("an open thread follows its own member's changes only", async ({ page, stack, staffConsole }) => {
+  const member = await createMember(stack);
+  await staffConsole.openSignedIn(await createStaff(stack, 'support'), `/support/${member.id}`);
+  await expect(page.getByText('Nenhuma mensagem ainda')).toBeVisible();
+  await sendMemberMessage(member, 'Bom dia!');
+  await expect(page.getByRole('log')).toContainText('Bom dia!');
+  const requestUrls: string[] = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+
+  await sendMemberMessage(await createMember(stack));
+  // Events arrive in order, so the message has been handled once this booking shows.
+  await createPaidBooking(stack, member);
+
+  await expect(page.getByRole('region', { name: 'Agendamentos' })).toContainText('Confirmado');
+  expect(requestUrls.filter((url) => url.includes('/staff/support'))).toEqual([]);
+});
+
 test('an unsent reply is kept while the agent visits another page', async ({ page, stack, staffConsole }) => {
   const member = await createMember(stack);
   await sendMemberMessage(member);

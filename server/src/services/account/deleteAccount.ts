@@ -26,6 +26,6 @@ export async function deleteAccount(context: Context, memberId: string): Promise
     await removeMemberJobs(trx, memberId);
 
     await publishEvent(trx, `member:${memberId}`, 'sessions');
-    await publishEvent(trx, 'support', 'support');
+    await publishEvent(trx, 'support', 'support', memberId);
   });
 }

@@ -6,8 +6,10 @@ import { enqueueNotice } from '../notices';
 
 export async function publishBookingChange(trx: Knex.Transaction, booking: BookingRow): Promise<void> {
   if (booking.member_id) await publishEvent(trx, `member:${booking.member_id}`, 'bookings');
-  // A provider sees a booking only once it has been paid.
-  if (booking.voucher_code) await publishEvent(trx, `provider:${booking.provider_id}`, 'bookings');
+  // Staff are notified of a booking only once it has been paid.
+  if (!booking.voucher_code) return;
+  await publishEvent(trx, `provider:${booking.provider_id}`, 'bookings');
+  if (booking.member_id) await publishEvent(trx, 'support', 'bookings', booking.member_id);
 }
 
 export async function notifyMember(

@@ -8,7 +8,7 @@ import { EVENT_CHANNEL, type Audience, type EventMessage } from './publishEvent'
 const RECONNECT_DELAY_MS = 500;
 
 interface Subscriber {
-  onEvent: (topic: LiveEvent['topic']) => void;
+  onEvent: (topic: LiveEvent['topic'], memberId?: string) => void;
   onShutdown: () => void;
 }
 
@@ -30,8 +30,8 @@ export class EventHub {
     this.client = client;
     client.once('end', () => this.scheduleReconnect());
     client.on('notification', ({ payload = '' }) => {
-      const [audience, topic] = JSON.parse(payload) as EventMessage;
-      this.emitter.emit(audience, topic);
+      const { audience, topic, memberId } = JSON.parse(payload) as EventMessage;
+      this.emitter.emit(audience, topic, memberId);
     });
     await client.query(`listen ${EVENT_CHANNEL}`);
     // Notifications sent while disconnected are lost, so every subscriber must refetch.

@@ -75,6 +75,6 @@ export async function appendMessage(
     .where({ member_id: memberId })
     .update({ waiting_since: fromStaff ? null : (waitingSince ?? sentAt) });
   await publishEvent(trx, `member:${memberId}`, 'support');
-  await publishEvent(trx, 'support', 'support');
+  await publishEvent(trx, 'support', 'support', memberId);
   return { message: requireFound(message), isReplay };
 }

@@ -65,6 +65,6 @@ export async function resolveThread(
     }
     await trx('support_threads').where(threadKey).update({ waiting_since: null });
     await recordAudit(trx, clock, { actor, action: 'complete', ...buildAuditTarget(memberId) });
-    await publishEvent(trx, 'support', 'support');
+    await publishEvent(trx, 'support', 'support', memberId);
   });
 }

@@ -10,7 +10,11 @@ import { BookingItem } from './BookingItem';
 
 export function MemberBookingsCard({ memberId }: { memberId: string }) {
   const { t } = useTranslation();
-  const list = usePagedQuery(staffMemberApi.listBookings, { params: { memberId }, query: {} });
+  const list = usePagedQuery(
+    staffMemberApi.listBookings,
+    { params: { memberId }, query: {} },
+    { topics: ['bookings'], memberId },
+  );
 
   return (
     <Card title={t('members.bookings.title')}>

@@ -13,6 +13,6 @@ export function useThreadMessages(memberId: string) {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.data),
-    meta: { topics: ['support'] },
+    meta: { topics: ['support'], memberId },
   });
 }

@@ -32,7 +32,7 @@ export function MessageLog({ messages, header }: MessageLogProps) {
       role="log"
       aria-label={t('support.thread.title')}
       tabIndex={0}
-      className="flex h-[calc(100dvh-25rem)] min-h-64 flex-col-reverse overflow-y-auto rounded-input bg-page p-3"
+      className="flex h-[calc(100dvh-34rem)] xl:h-[calc(100dvh-25rem)] min-h-64 flex-col-reverse overflow-y-auto rounded-input bg-page p-3"
     >
       <div className="flex flex-col gap-2">
         {header}

@@ -17,7 +17,7 @@ export function ThreadPage() {
   const memberQuery = useApiQuery(
     staffMemberApi.getMember,
     { params: { memberId } },
-    { topics: ['support'] },
+    { topics: ['support'], memberId },
   );
   const member = memberQuery.data?.data;
   // Also hides the cached thread when the member deletes the account while it is open.
