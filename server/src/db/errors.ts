@@ -6,7 +6,7 @@ const UNAVAILABLE_SQL_STATE = /^(08|53|57|55P03|25P03|25006|55000)/;
 const NETWORK_ERROR_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;
 // pg reports a lost connection as a plain Error with no code, so only the message identifies it.
-const LOST_CONNECTION_MESSAGE = /Connection terminated|is not queryable|timeout expired/;
+const LOST_CONNECTION_MESSAGE = /Connection terminated|is not queryable|timeout (expired|exceeded)/;
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQL_STATE.test(error.code ?? '');

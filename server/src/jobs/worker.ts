@@ -38,7 +38,12 @@ async function unlockStaleJobs({ db, logger }: Context): Promise<void> {
 export async function startWorker(context: Context): Promise<() => Promise<void>> {
   const { settings, logger } = context;
   const logConnectionError = (error: Error) => logger.warn('job queue connection failed', { error });
-  const pgPool = new pg.Pool({ ...getClientConfig(settings.DATABASE_URL), max: 4 });
+  // On a pool the timeout also covers waiting for a free connection, which no request is blocked on here.
+  const pgPool = new pg.Pool({
+    ...getClientConfig(settings.DATABASE_URL),
+    max: 4,
+    connectionTimeoutMillis: 30_000,
+  });
   pgPool.on('error', logConnectionError);
   pgPool.on('connect', (client) => client.on('error', logConnectionError));
 
