@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import which from 'which';
 
 const { CHROMIUM_PATH, COLOR_SCHEME, VIEWPORT_WIDTH } = process.env;
@@ -19,6 +20,8 @@ function buildViewport(defaultWidth: number, height: number) {
 export default defineConfig({
   globalSetup: './test/support/templateDatabase.ts',
   forbidOnly: true,
+  // Each worker runs a browser and a server, with up to 15 database connections.
+  workers: Math.min(3, availableParallelism()),
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000, toPass: { timeout: 20_000 } },

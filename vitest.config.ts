@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // More would exceed PostgreSQL's default limit of 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
     projects: [
       {
         test: {
@@ -11,6 +14,8 @@ export default defineConfig({
             'dev/**/*.test.ts',
             'test/api/**/*.test.ts',
           ],
+          // Loading the server takes seconds, and each file has its own database in any case.
+          isolate: false,
           globalSetup: 'test/support/templateDatabase.ts',
           testTimeout: 120_000,
           hookTimeout: 120_000,

@@ -6,7 +6,7 @@ import { getDistanceKm } from './distance';
 import { getInstalmentCents, getMaxInstalments } from './instalments';
 import { formatMoney, getDiscountPercent, MAX_PRICE_CENTS } from './money';
 
-fc.configureGlobal({ seed: 192, numRuns: 500 });
+const PROPERTY_OPTIONS = { seed: 192, numRuns: 500 };
 
 const centsArbitrary = fc.integer({ min: 1, max: MAX_PRICE_CENTS });
 
@@ -28,6 +28,7 @@ describe('getDiscountPercent', () => {
           (BigInt(privateCents - memberCents) * 200n + BigInt(privateCents)) / (2n * BigInt(privateCents));
         expect(getDiscountPercent(privateCents, memberCents)).toBe(Math.min(90, Number(rounded)));
       }),
+      PROPERTY_OPTIONS,
     );
   });
 });
@@ -40,6 +41,7 @@ describe('instalments', () => {
         expect(instalmentCents * count).toBeGreaterThanOrEqual(totalCents);
         expect((instalmentCents - 1) * count).toBeLessThan(totalCents);
       }),
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -68,6 +70,7 @@ describe('formatMoney', () => {
       fc.property(centsArbitrary, (cents) => {
         expect(Number(formatMoney(cents, 'pt-BR').replace(/\D/g, ''))).toBe(cents);
       }),
+      PROPERTY_OPTIONS,
     );
   });
 });
@@ -108,6 +111,7 @@ describe('getDistanceKm', () => {
           getDistanceKm(from, via) + getDistanceKm(via, to) + 1e-6,
         );
       }),
+      PROPERTY_OPTIONS,
     );
   });
 });
