@@ -49,6 +49,14 @@ test('a page whose code fails to load offers a reload', async ({ page, browserEr
   await expect(page.getByRole('heading', { name: 'Auditoria' })).toBeVisible();
 });
 
+test('a page first opened offline waits for the connection', async ({ page, context }) => {
+  await context.setOffline(true);
+  await page.getByRole('link', { name: 'Auditoria' }).click();
+  await expect(page.getByRole('heading', { name: 'Sem conexão' })).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.getByRole('heading', { name: 'Auditoria' })).toBeVisible();
+});
+
 test('a list that fails to load offers Retry', async ({ page, browserErrors }) => {
   browserErrors.expectFailedRequest(/\/staff\/audit/);
   const failure = { status: 503, json: { error: { code: 'database_unavailable' } } };

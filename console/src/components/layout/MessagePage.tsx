@@ -7,7 +7,7 @@ interface MessagePageProps {
   icon: LucideIcon;
   title: string;
   message: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function MessagePage({ icon, title, message, children }: MessagePageProps) {
