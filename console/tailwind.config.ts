@@ -1,12 +1,4 @@
-import {
-  blue,
-  darkColors,
-  fontSize,
-  lightColors,
-  radius,
-  slate,
-  type ColorScheme,
-} from '@buriti/contracts/tokens';
+import { blue, darkColors, fontSize, lightColors, radius, slate } from '@buriti/contracts/tokens';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { declareColorVariables, getColorVariable } from './src/config/colorVariables';

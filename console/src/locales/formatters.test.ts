@@ -23,7 +23,7 @@ test('a plain date is not shifted by the time zone', () => {
 });
 
 test('an English date spells out the month, so that it cannot be read month-first', () => {
-  expect(createFormatters('en').formatDate('2026-03-01')).toBe('1 Mar 2026');
+  expect(createFormatters('en').formatDate('2026-03-01')).toBe('1\u00a0Mar\u00a02026');
 });
 
 test.each([

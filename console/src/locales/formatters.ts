@@ -38,7 +38,8 @@ export function createFormatters(language: Language) {
 
   function createDateFormatter(parseDate: (text: string) => Date, options: Intl.DateTimeFormatOptions) {
     const dateFormat = new Intl.DateTimeFormat(DATE_LOCALES[language], options);
-    return (text: string) => dateFormat.format(parseDate(text));
+    // With non-breaking spaces, a narrow cell wraps only after the comma between date and time.
+    return (text: string) => dateFormat.format(parseDate(text)).replaceAll(/(?<!,) /g, '\u00a0');
   }
 
   function formatTimeAgo(timestamp: string, now: Date | number): string {

@@ -42,16 +42,18 @@ export function PeriodFilter({ period, onChange }: { period: Period; onChange: (
           );
         })}
       </div>
-      {(['from', 'to'] as const).map((bound) => (
-        <FieldFrame key={bound} label={t(`common.period.${bound}`)} className="max-sm:grow">
-          <Input
-            type="date"
-            value={displayedPeriod[bound]}
-            onChange={(event) => changePeriod({ ...displayedPeriod, [bound]: event.target.value })}
-            className="form-control"
-          />
-        </FieldFrame>
-      ))}
+      <div className="flex flex-wrap gap-3 max-sm:grow">
+        {(['from', 'to'] as const).map((bound) => (
+          <FieldFrame key={bound} label={t(`common.period.${bound}`)} className="max-sm:grow">
+            <Input
+              type="date"
+              value={displayedPeriod[bound]}
+              onChange={(event) => changePeriod({ ...displayedPeriod, [bound]: event.target.value })}
+              className="form-control"
+            />
+          </FieldFrame>
+        ))}
+      </div>
       {!periodQuery.safeParse(displayedPeriod).success && (
         <p role="alert" className="w-full text-sm text-danger">
           {t('common.period.invalid', { maxDayCount: MAX_PERIOD_DAYS })}

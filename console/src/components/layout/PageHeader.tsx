@@ -25,11 +25,15 @@ export function PageHeader({ title, subtitle, backTo, actions }: PageHeaderProps
           <ArrowLeft className="size-5" />
         </Link>
       )}
-      <div className="min-w-0 grow basis-52 wrap-anywhere">
-        <h1 className="font-heading text-2xl font-bold">{title}</h1>
+      <div className="min-w-0 grow basis-52 wrap-anywhere md:basis-88">
+        <h1 className="font-heading text-xl font-bold sm:text-2xl">{title}</h1>
         {subtitle && <div className="text-sm text-muted">{subtitle}</div>}
       </div>
-      {actions && <div className="flex max-w-full flex-wrap items-center gap-2">{actions}</div>}
+      {actions && (
+        <div className="flex max-w-full flex-wrap items-center gap-2 max-sm:w-full max-sm:*:grow">
+          {actions}
+        </div>
+      )}
     </div>
   );
 }

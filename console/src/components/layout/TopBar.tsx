@@ -21,7 +21,7 @@ export function TopBar() {
         onClick={() => setIsDrawerOpen(true)}
         className={BUTTON_CLASSES}
       >
-        <Menu />
+        <Menu className="size-6" />
       </button>
       <Wordmark />
       <Dialog
@@ -36,7 +36,7 @@ export function TopBar() {
           className="fixed inset-y-0 left-0 w-64 data-closed:-translate-x-full motion-safe:transition"
         >
           <CloseButton aria-label={t('common.close')} className={`absolute top-4 right-2 ${BUTTON_CLASSES}`}>
-            <X />
+            <X className="size-6" />
           </CloseButton>
           <Sidebar onNavigate={() => setIsDrawerOpen(false)} />
         </DialogPanel>

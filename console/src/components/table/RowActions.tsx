@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
 export function RowActions({ children }: { children: ReactNode }) {
-  return <div className="flex items-center justify-end gap-1 max-sm:flex-wrap">{children}</div>;
+  return (
+    <div className="flex items-center justify-end gap-1 max-xl:flex-wrap has-[>*+*]:min-w-23">{children}</div>
+  );
 }

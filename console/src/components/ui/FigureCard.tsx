@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Skeleton } from '../feedback/Skeleton';
 import { IconTile } from './IconTile';
 
+const MAX_NARROW_VALUE_LENGTH = 7;
 const MAX_LARGE_VALUE_LENGTH = 13;
 
 interface FigureCardProps {
@@ -15,18 +16,30 @@ interface FigureCardProps {
 }
 
 export function FigureCard({ label, value, icon, hint }: FigureCardProps) {
-  const isLong = String(value).length > MAX_LARGE_VALUE_LENGTH;
+  const valueLength = String(value ?? '').length;
+  const isLong = valueLength > MAX_LARGE_VALUE_LENGTH;
   return (
-    <div role="group" aria-label={label} className="min-w-0 rounded-card bg-card p-5 shadow-card">
-      {/* A float lets a wide value move below the icon and take the card's full width. */}
-      <div className="float-right ml-2">
+    <div
+      role="group"
+      aria-label={label}
+      data-wide={valueLength > MAX_NARROW_VALUE_LENGTH || undefined}
+      className="min-w-0 rounded-card bg-card p-4 shadow-card sm:p-5"
+    >
+      <div className="float-right ml-2 hidden group-has-data-wide/figures:block sm:block">
         <IconTile icon={icon} />
       </div>
       <p className="text-sm text-muted">{label}</p>
       {value === undefined ? (
         <Skeleton className="mt-1 h-8 w-20" />
       ) : (
-        <p className={clsx('mt-1 font-heading font-bold', isLong ? 'text-xl/8' : 'text-2xl')}>{value}</p>
+        <p
+          className={clsx(
+            'mt-1 font-heading font-bold xl:max-2xl:group-has-data-wide/figures:clear-right',
+            isLong ? 'text-xl/8' : 'text-2xl',
+          )}
+        >
+          {value}
+        </p>
       )}
       {hint && <p className="mt-1 text-xs text-muted">{hint}</p>}
     </div>

@@ -15,7 +15,7 @@ export function StatusBadge({ tone, children }: { tone: Tone; children: ReactNod
   return (
     <span
       className={clsx(
-        'inline-flex items-center gap-1 rounded-xl px-2.5 py-1 text-xs font-medium wrap-normal',
+        'inline-flex items-center gap-1 rounded-xl px-2.5 py-1 text-xs font-medium wrap-normal sm:in-[td]:whitespace-nowrap',
         TONE_CLASSES[tone],
       )}
     >

@@ -13,7 +13,7 @@ export function Tabs({ label, tabs }: TabsProps) {
           key={tab.label}
           to={tab.to}
           end
-          className="-mb-px flex min-h-11 items-center rounded-t-xl border-b-2 border-transparent px-4 text-sm font-medium text-muted hover:bg-info-tint aria-[current=page]:border-primary aria-[current=page]:text-primary"
+          className="-mb-px flex min-h-11 items-center rounded-t-xl border-b-2 border-transparent px-3 sm:px-4 text-sm font-medium text-muted hover:bg-info-tint aria-[current=page]:border-primary aria-[current=page]:text-primary"
         >
           {tab.label}
         </NavLink>

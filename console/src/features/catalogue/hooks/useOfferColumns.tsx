@@ -60,15 +60,15 @@ export function useOfferColumns(onEdit: (offer: StaffOffer) => void): Column<Sta
       renderCell: (offer) => <TitleCell title={offer.providerName} detail={offer.city} />,
     },
     {
-      header: t('catalogue.offers.private'),
-      align: 'right',
-      renderCell: (offer) => formatMoney(offer.privatePriceCents),
-    },
-    {
       header: t('catalogue.offers.member'),
       align: 'right',
       renderCell: (offer) => (
-        <span className="font-heading font-semibold text-price">{formatMoney(offer.memberPriceCents)}</span>
+        <>
+          <div className="font-heading font-semibold text-price">{formatMoney(offer.memberPriceCents)}</div>
+          <div className="text-xs text-muted">
+            {t('catalogue.offers.private')} {formatMoney(offer.privatePriceCents)}
+          </div>
+        </>
       ),
     },
     { header: t('common.status'), renderCell: (offer) => <VisibilityBadge visibility={offer.visibility} /> },

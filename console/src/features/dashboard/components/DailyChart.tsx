@@ -8,11 +8,11 @@ import { StatusBadge } from '../../../components/ui/StatusBadge';
 import { getColorVariable } from '../../../config/colorVariables';
 import { useFormat } from '../../../hooks/useFormat';
 
-const CHART_HEIGHT = 210;
+const CHART_STYLE = { width: '100%', height: '13rem' };
 const AXIS_PROPS = {
   axisLine: false,
   tickLine: false,
-  tick: { fill: getColorVariable('textSecondary'), fontSize: 12 },
+  tick: { fill: getColorVariable('textSecondary'), fontSize: '0.75rem' },
 };
 const TOOLTIP_STYLE = {
   backgroundColor: getColorVariable('card'),
@@ -53,14 +53,7 @@ export function DailyChart({
 
   return (
     <Card title={title} actions={summary && <StatusBadge tone="info">{summary}</StatusBadge>}>
-      <ComposedChart
-        responsive
-        width="100%"
-        height={CHART_HEIGHT}
-        data={days}
-        aria-label={title}
-        className="text-xs"
-      >
+      <ComposedChart responsive style={CHART_STYLE} data={days} aria-label={title} className="text-xs">
         <CartesianGrid vertical={false} stroke={getColorVariable('line')} />
         <XAxis dataKey="date" tickFormatter={formatDayAndMonth} minTickGap={24} {...AXIS_PROPS} />
         <YAxis

@@ -2,6 +2,7 @@ import type { Employer } from '@buriti/contracts/staff/employers';
 import { Smartphone, UserCheck, UserX } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { FigureCard } from '../../../components/ui/FigureCard';
+import { FigureGrid } from '../../../components/ui/FigureGrid';
 import { useFormat } from '../../../hooks/useFormat';
 
 /** `employer` is undefined while loading. */
@@ -12,7 +13,7 @@ export function ActivationTotals({ employer }: { employer: Employer | undefined 
     ? Math.round((employer.activatedCount / employer.activeCount) * 100)
     : undefined;
   return (
-    <div className="grid gap-4 sm:grid-cols-3">
+    <FigureGrid>
       <FigureCard
         icon={UserCheck}
         label={t('employers.totals.active')}
@@ -29,6 +30,6 @@ export function ActivationTotals({ employer }: { employer: Employer | undefined 
         label={t('employers.totals.inactive')}
         value={employer && formatNumber(employer.listedCount - employer.activeCount)}
       />
-    </div>
+    </FigureGrid>
   );
 }

@@ -61,7 +61,7 @@ export function VoucherCard({ provider }: { provider: ProviderSettings }) {
             spellCheck={false}
           />
         </Form>
-        <div aria-live="polite" className="flex flex-col gap-3">
+        <div aria-live="polite" className="flex flex-col gap-3 empty:absolute">
           {hasErrorCode(lookup.error, 'not_found') && (
             <Notice tone="danger">{t('reception.voucher.notFound')}</Notice>
           )}

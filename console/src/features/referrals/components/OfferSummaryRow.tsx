@@ -17,12 +17,12 @@ export function OfferSummaryRow({ offer }: { offer: OfferSummary }) {
   }
 
   return (
-    <span className="flex min-w-0 grow flex-wrap justify-between gap-x-3 text-left text-sm">
+    <span className="@container flex min-w-0 grow flex-wrap justify-between gap-x-3 text-left text-sm">
       <span className="min-w-0 grow basis-40 wrap-anywhere">
         <span className="block font-medium">{offer.name}</span>
         <span className="block text-xs text-muted">{`${provider.name} · ${location}`}</span>
       </span>
-      <span className="sm:text-right">
+      <span className="@2xs:text-right">
         <span className="block font-heading font-semibold text-price">
           {formatMoney(offer.memberPriceCents)}
         </span>
