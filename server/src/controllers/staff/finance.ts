@@ -2,7 +2,7 @@ import type { financeApi } from '@buriti/contracts/staff/finance';
 import { readReportForExport, readReportPage } from '../../services/finance/readReport';
 import { retryFailedRefund } from '../../services/finance/retryFailedRefund';
 import { getFinanceSummary } from '../../services/finance/summary';
-import { buildReportWorkbook } from '../../templates/reportWorkbook';
+import { writeWorkbook } from '../../services/finance/writeWorkbook';
 import type { StaffController } from '../controller';
 
 type Api = typeof financeApi;
@@ -41,6 +41,6 @@ export const exportReport: StaffController<Api['exportReport']> = async ({
   return {
     contentType: 'xlsx',
     fileName: `buriti-${params.report}-${query.from}-${query.to}.xlsx`,
-    content: await buildReportWorkbook(params.report, rows, query.language),
+    content: await writeWorkbook(params.report, rows, query.language),
   };
 };
