@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
-import { Notice } from './Notice';
+import { RetryNotice } from './RetryNotice';
 import { Skeleton } from './Skeleton';
 
 const SKELETON_ROW_COUNT = 5;
@@ -31,14 +31,7 @@ export function QueryState<Response>({ query, children }: QueryStateProps<Respon
   if (query.data !== undefined) {
     return (
       <>
-        {query.isRefetchError && (
-          <Notice tone="warning">
-            {t('common.refreshFailed')}{' '}
-            <button type="button" onClick={() => query.refetch()} className="font-medium underline">
-              {t('common.retry')}
-            </button>
-          </Notice>
-        )}
+        {query.isRefetchError && <RetryNotice message={t('common.refreshFailed')} onRetry={query.refetch} />}
         {children(query.data)}
       </>
     );

@@ -25,7 +25,7 @@ export function PageHeader({ title, subtitle, backTo, actions }: PageHeaderProps
           <ArrowLeft className="size-5" />
         </Link>
       )}
-      <div className="min-w-0 grow basis-52 wrap-anywhere md:basis-88">
+      <div className="min-w-0 grow basis-52 wrap-anywhere md:max-xl:basis-88">
         <h1 className="font-heading text-xl font-bold sm:text-2xl">{title}</h1>
         {subtitle && <div className="text-sm text-muted">{subtitle}</div>}
       </div>

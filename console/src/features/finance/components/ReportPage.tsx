@@ -50,7 +50,7 @@ export function ReportPage<Row extends { id: string }>({ report, list, columns }
         list={list}
         columns={columns}
         getRowKey={(row) => row.id}
-        empty={{ icon: Wallet, title: t(`finance.${report}.empty`), message: t('common.changeFilters') }}
+        empty={{ icon: Wallet, title: t(`finance.${report}.empty`), message: t('finance.emptyMessage') }}
       />
     </>
   );

@@ -3,7 +3,7 @@ import type { Period } from '@buriti/contracts/staff/period';
 import { Diff, TriangleAlert, Undo2, Wallet } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { ErrorState } from '../../../components/feedback/ErrorState';
+import { RetryNotice } from '../../../components/feedback/RetryNotice';
 import { FigureCard } from '../../../components/ui/FigureCard';
 import { FigureGrid } from '../../../components/ui/FigureGrid';
 import { useFormat } from '../../../hooks/useFormat';
@@ -13,8 +13,8 @@ export function SummaryFigures({ from, to }: Period) {
   const { formatMoney, formatNumber } = useFormat();
   const query = useApiQuery(financeApi.getSummary, { query: { from, to } });
   const summary = query.data?.data;
-  if (!summary && query.isError)
-    return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  if (query.isLoadingError)
+    return <RetryNotice message={t('finance.summaryFailed')} onRetry={query.refetch} />;
 
   return (
     <FigureGrid>
