@@ -34,7 +34,7 @@ export function SuggestionList({ searchText, filters, onSelect }: SuggestionList
           style={styles.row}
         >
           <Icon name={CATEGORY_ICONS[category]} size={18} />
-          <Text numberOfLines={2} style={styles.text}>
+          <Text numberOfLines={3} style={styles.text}>
             {text}
           </Text>
           <Icon name="arrow-forward" size={16} color="textSecondary" />

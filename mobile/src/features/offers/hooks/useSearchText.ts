@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 const DEBOUNCE_MS = 200;
@@ -19,12 +19,12 @@ export function useSearchText(initialText: string) {
     setSubmitted(false);
   }
 
-  function submitText(text: string) {
+  const submitText = useCallback((text: string) => {
     Keyboard.dismiss();
     setInputText(text);
     setSearchText(text.trim());
     setSubmitted(true);
-  }
+  }, []);
 
   return { inputText, searchText, isSubmitted, changeText, submitText };
 }
