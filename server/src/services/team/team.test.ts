@@ -18,7 +18,7 @@ beforeEach(async () => {
   admin = await createStaff(stack, 'admin');
 });
 
-function deactivate(actor: TestStaff, { id }: TestStaff): Promise<Response> {
+function deactivateStaff(actor: TestStaff, { id }: TestStaff): Promise<Response> {
   return actor.api.sendRequest(teamApi.setActive, { params: { id }, body: { active: false } });
 }
 
@@ -91,13 +91,13 @@ test('saving an unchanged role keeps open sessions', async () => {
 test('deactivation ends an open event stream', async () => {
   const support = await createStaff(stack, 'support');
   const stream = await support.api.sendRequest(staffSessionApi.streamEvents);
-  await deactivate(admin, support);
+  await deactivateStaff(admin, support);
   expect(await stream.text()).toContain('sessions');
 });
 
 test('reactivation does not restore a revoked session', async () => {
   const support = await createStaff(stack, 'support');
-  await deactivate(admin, support);
+  await deactivateStaff(admin, support);
   await admin.api.call(teamApi.setActive, { params: { id: support.id }, body: { active: true } });
   expect((await support.api.callForError(staffSessionApi.getCurrentUser)).code).toBe('signed_out');
 });
@@ -118,7 +118,7 @@ test('one admin remains when two deactivate each other concurrently', async () =
   // The audit entry is the last write, so this gate keeps both transactions uncommitted.
   const gate = await stack.db.transaction();
   await gate.raw('lock table audit_log');
-  const requests = [deactivate(admin, otherAdmin), deactivate(otherAdmin, admin)];
+  const requests = [deactivateStaff(admin, otherAdmin), deactivate(otherAdmin, admin)];
   await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBe(2);
   await gate.commit();
 
