@@ -12,6 +12,7 @@ import { contentColumn, MIN_TOUCH_SIZE } from '../theme/layout';
 import { useColors } from '../theme/useColors';
 
 const MAX_BADGE_COUNT = 99;
+const BADGE_SIZE = 20;
 const TABS = [
   { name: 'Home', labelKey: 'home', icon: 'home' },
   { name: 'Bookings', labelKey: 'bookings', icon: 'calendar' },
@@ -61,7 +62,7 @@ function TabButton({ tab, isSelected, unreadCount, onPress }: TabButtonProps) {
       <View>
         <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={24} color={color} />
         {unreadCount > 0 && (
-          <Badge size={20} maxFontSizeMultiplier={1} style={styles.badge}>
+          <Badge size={BADGE_SIZE} maxFontSizeMultiplier={1} style={styles.badge}>
             {Math.min(unreadCount, MAX_BADGE_COUNT)}
           </Badge>
         )}
@@ -92,5 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radius.button,
   },
-  badge: { position: 'absolute', top: -6, left: 16 },
+  // Paper divides the line height by the font scale, which does not apply to this text.
+  badge: { position: 'absolute', top: -6, left: '65%', lineHeight: BADGE_SIZE },
 });

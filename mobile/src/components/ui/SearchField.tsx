@@ -2,6 +2,7 @@ import { radius, spacing } from '@buriti/contracts/tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps } from 'react-native';
 import { Searchbar } from 'react-native-paper';
+import { useMaxFontScale } from '../../theme/fontScale';
 import { useColors } from '../../theme/useColors';
 import { IconButton } from './IconButton';
 
@@ -19,6 +20,7 @@ interface SearchFieldProps extends Pick<
 export function SearchField({ label, onSubmit, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxFontScale = useMaxFontScale('input');
 
   function renderClearButton() {
     if (!inputProps.value) return null;
@@ -37,6 +39,7 @@ export function SearchField({ label, onSubmit, ...inputProps }: SearchFieldProps
       {...inputProps}
       role="searchbox"
       aria-label={label}
+      maxFontSizeMultiplier={maxFontScale}
       autoCorrect={false}
       icon="search-outline"
       iconColor={colors.primary}

@@ -2,6 +2,7 @@ import { radius, spacing } from '@buriti/contracts/tokens';
 import type { Ref } from 'react';
 import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { useMaxFontScale } from '../../theme/fontScale';
 import { useColors } from '../../theme/useColors';
 import { FieldFrame } from './FieldFrame';
 
@@ -16,11 +17,13 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
 
 export function TextField({ label, hideLabel, error, hint, style, ...inputProps }: TextFieldProps) {
   const colors = useColors();
+  const maxFontScale = useMaxFontScale('input');
   return (
     <FieldFrame label={hideLabel ? undefined : label} error={error} hint={hint}>
       <TextInput
         mode="outlined"
         aria-label={label}
+        maxFontSizeMultiplier={maxFontScale}
         accessibilityHint={error ?? hint}
         error={Boolean(error)}
         outlineStyle={styles.outline}

@@ -17,18 +17,20 @@ export function HoldCard({ booking, secondsLeft }: { booking: Booking; secondsLe
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const labels = useBookingLabels(booking);
-  const holdSeconds = usePaymentOptions().data?.holdSeconds ?? 0;
-  const timeLeft = `${Math.floor(secondsLeft / 60)}:${String(secondsLeft % 60).padStart(2, '0')}`;
+  const holdSeconds = usePaymentOptions().data?.holdSeconds ?? secondsLeft;
+  // The estimate of the server's clock lags by the network's latency, which could show 15:01.
+  const shownSeconds = Math.min(secondsLeft, holdSeconds);
+  const timeLeft = `${Math.floor(shownSeconds / 60)}:${String(shownSeconds % 60).padStart(2, '0')}`;
 
   return (
     <Card>
       <View style={styles.row}>
         <View accessible role="timer" aria-label={t('checkout.hold.timeLeft', { time: timeLeft })}>
-          {/* The library's own clock stops while the phone is locked, so it only draws `secondsLeft`. */}
+          {/* The library's own clock stops while the phone is locked, so it only draws `shownSeconds`. */}
           <CountdownCircleTimer
-            key={secondsLeft}
-            duration={Math.max(holdSeconds, secondsLeft)}
-            initialRemainingTime={secondsLeft}
+            key={shownSeconds}
+            duration={holdSeconds}
+            initialRemainingTime={shownSeconds}
             size={TIMER_SIZE * fontScale}
             strokeWidth={5}
             colors={(secondsLeft > WARNING_SECONDS ? colors.primary : colors.dangerText) as ColorFormat}
