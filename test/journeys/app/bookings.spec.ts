@@ -9,22 +9,16 @@ import {
 } from '../../support/factories/bookings';
 import { createSlot } from '../../support/factories/catalogue';
 import type { TestStack } from '../../support/stack';
-import {
-  getButton,
-  getFreeSlot,
-  getVisibleText,
-  openBookingDetail,
-  openOffer,
-  payAndConfirm,
-} from '../support/appBooking';
+import { getFreeSlot, openBookingDetail, openOffer, payAndConfirm } from '../support/appBooking';
 import { expect, test } from '../support/appTest';
 import { checkScreen } from '../support/checkScreen';
+import { getButton, getVisibleText } from '../support/locators';
 import type { PhoneApp } from '../support/phoneApp';
 
 async function signInWithBooking(
   stack: TestStack,
   app: PhoneApp,
-  createBooking: typeof createCompletedBooking = createPaidBooking,
+  createBooking: typeof createPaidBooking | typeof createHeldBooking = createPaidBooking,
   startsAt?: Date,
 ) {
   const member = await createMember(stack);

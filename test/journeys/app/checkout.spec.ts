@@ -7,9 +7,7 @@ import { activateMember } from '../support/activateMember';
 import {
   bookFreeSlot,
   continueToCheckout,
-  getButton,
   getFreeSlot,
-  getVisibleText,
   openCardForm,
   openOffer,
   payAndConfirm,
@@ -17,6 +15,7 @@ import {
 } from '../support/appBooking';
 import { expect, test } from '../support/appTest';
 import { checkScreen } from '../support/checkScreen';
+import { getButton, getVisibleText } from '../support/locators';
 import type { PhoneApp } from '../support/phoneApp';
 
 async function openBookingScreen(stack: TestStack, app: PhoneApp, prices = {}) {

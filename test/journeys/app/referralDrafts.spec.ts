@@ -6,7 +6,6 @@ import { generatePdf } from '../../support/referralFiles';
 import type { TestStack } from '../../support/stack';
 import {
   generatePhotoFile,
-  getVisibleText,
   openReferralList,
   openSendReferral,
   pickFiles,
@@ -14,6 +13,7 @@ import {
 } from '../support/appReferrals';
 import { expect, test } from '../support/appTest';
 import { checkScreen } from '../support/checkScreen';
+import { getVisibleText } from '../support/locators';
 
 /** Drops the connection during the second upload, before or after the server has stored the file. */
 async function dropSecondUpload(page: Page, lostPart: 'request' | 'response'): Promise<void> {

@@ -4,7 +4,6 @@ import { answerReferral, createReferral, getReferral } from '../../support/facto
 import { generatePdf } from '../../support/referralFiles';
 import {
   generatePhotoFile,
-  getVisibleText,
   openReferralList,
   openSendReferral,
   pickFiles,
@@ -12,6 +11,7 @@ import {
 } from '../support/appReferrals';
 import { expect, test } from '../support/appTest';
 import { checkScreen } from '../support/checkScreen';
+import { getVisibleText } from '../support/locators';
 
 test('check 9: referral flow', async ({ page, stack, app, createPhone }) => {
   test.slow();
@@ -37,7 +37,7 @@ test('check 9: referral flow', async ({ page, stack, app, createPhone }) => {
     await checkScreen(page, 'send-referral');
     await page.getByRole('textbox', { name: 'Observação (opcional)' }).fill('Prefiro de manhã.');
     await sendDraft(page);
-    await expect(getVisibleText(page, 'Enviado')).toBeVisible();
+    await expect(getVisibleText(page, /^Enviado$/)).toBeVisible();
     await expect(page.getByRole('button', { name: /^Abrir página/ })).toHaveCount(2);
     await checkScreen(page, 'referral-submitted');
   });
@@ -52,7 +52,7 @@ test('check 9: referral flow', async ({ page, stack, app, createPhone }) => {
     await checkScreen(analystPage, 'analyst-queue');
     await entry.click();
     await analystPage.getByRole('button', { name: 'Assumir pedido' }).click();
-    await expect(getVisibleText(page, 'Em análise')).toBeVisible();
+    await expect(getVisibleText(page, /^Em análise$/)).toBeVisible();
 
     await analystPage.getByRole('button', { name: 'Buscar ofertas' }).click();
     const sheet = analystPage.getByRole('dialog');

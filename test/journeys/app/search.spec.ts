@@ -4,8 +4,7 @@ import { createOffer, createProvider, createSlot } from '../../support/factories
 import { getOfferCards, listOfferLabels, openSearch, searchFromHome } from '../support/appSearch';
 import { expect, test } from '../support/appTest';
 import { checkScreen } from '../support/checkScreen';
-import type { PhoneApp } from '../support/phoneApp';
-import { readPhoneDatabase } from '../support/phoneDatabase';
+import { waitForCachedText } from '../support/phoneDatabase';
 
 const CARDIOLOGISTS = [
   { priceCents: 11_000, name: 'Instituto Paineira', neighbourhood: 'Tatuapé', lat: -23.5402, lng: -46.5764 },
@@ -24,16 +23,6 @@ async function expectProviderOrder(page: Page, providerNames: string[]): Promise
   await expect
     .poll(() => listOfferLabels(page))
     .toEqual(providerNames.map((name) => expect.stringContaining(name)));
-}
-
-/** Returns the content of the app's SQLite file, once it contains `expectedText`. */
-async function waitForCachedText(app: PhoneApp, expectedText: string): Promise<string> {
-  let content = '';
-  await expect(async () => {
-    content = (await readPhoneDatabase(app)).toString();
-    expect(content).toContain(expectedText);
-  }).toPass();
-  return content;
 }
 
 test.beforeEach(async ({ stack, app }) => {

@@ -1,17 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { TEST_CARDS, type TestCard } from '../../../dev/gateway/testCards';
 import { payWithCard } from '../../support/cardForm';
+import { getButton } from './locators';
 
 export const CARDIOLOGY = 'Consulta com cardiologista';
-
-/** Screens lower in the navigation stack stay in the DOM, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true }).first();
-}
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getFreeSlot(page: Page): Locator {
   return page.getByRole('radio', { name: /^\d\d:\d\d$/ }).first();

@@ -1,11 +1,6 @@
 import type { Page } from '@playwright/test';
 import { generateJpeg } from '../../support/referralFiles';
 
-/** Screens lower in the stack stay in the DOM, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
 export async function openSendReferral(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Enviar pedido médico/ }).click();
 }

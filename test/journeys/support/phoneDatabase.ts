@@ -26,6 +26,16 @@ export async function readPhoneDatabase(app: PhoneApp): Promise<Buffer> {
   return Buffer.from(bytes);
 }
 
+/** Returns the content of the app's SQLite file, once it contains `expectedText`. */
+export async function waitForCachedText(app: PhoneApp, expectedText: string): Promise<string> {
+  let content = '';
+  await expect(async () => {
+    content = (await readPhoneDatabase(app)).toString();
+    expect(content).toContain(expectedText);
+  }).toPass();
+  return content;
+}
+
 /** Closes the app, and replaces its SQLite file with `content`. The app must have started once. */
 export async function writePhoneDatabase(app: PhoneApp, content: Buffer): Promise<void> {
   await app.close();
