@@ -1,5 +1,6 @@
 import { spacing } from '@buriti/contracts/tokens';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../../theme/fontScale';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -10,13 +11,19 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, actionLabel, onAction }: SectionHeaderProps) {
+  const isNarrowLayout = useIsNarrowLayout();
   return (
-    <View style={styles.header}>
+    <View style={!isNarrowLayout && styles.header}>
       <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
         {title}
       </Text>
       {actionLabel && onAction ? (
-        <Button variant="text" label={actionLabel} onPress={onAction} style={styles.action} />
+        <Button
+          variant="text"
+          label={actionLabel}
+          onPress={onAction}
+          style={isNarrowLayout ? styles.stackedAction : styles.action}
+        />
       ) : null}
     </View>
   );
@@ -24,6 +31,7 @@ export function SectionHeader({ title, actionLabel, onAction }: SectionHeaderPro
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { marginRight: -spacing.md, marginVertical: -spacing.sm },
+  stackedAction: { alignSelf: 'flex-start', marginLeft: -spacing.md },
 });

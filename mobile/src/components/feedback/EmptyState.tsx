@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxxl,
   },
   shortContainer: { paddingVertical: spacing.xs },
-  action: { maxWidth: '100%', marginTop: spacing.sm },
+  action: { minWidth: 160, maxWidth: '100%', marginTop: spacing.sm },
 });

@@ -25,7 +25,7 @@ export function FinancingScreen({ route }: ScreenProps<'Financing'>) {
           <Chip removable label={t(`common.categories.${category}`)} onPress={clearCategory} />
         </ChipGroup>
       )}
-      <OfflineNote />
+      {partners.data && <OfflineNote />}
     </>
   );
 

@@ -39,7 +39,7 @@ export const ResultList = memo(function ResultList(props: ResultListProps) {
       )}
       <SearchChips sort={sort} filters={filters} onChangeFilters={onChangeFilters} />
       {sort.locationFailure && <LocationNotice failure={sort.locationFailure} />}
-      <OfflineNote message={t('offers.search.offline')} />
+      {Boolean(results.data?.length) && <OfflineNote message={t('offers.search.offline')} />}
     </>
   );
 
