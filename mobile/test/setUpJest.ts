@@ -1,7 +1,7 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import type * as Crypto from 'node:crypto';
-import type * as ReactNative from 'react-native';
+import type * as List from './fakes/list';
 
 jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -16,9 +16,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
-// FlashList renders no rows without native layout measurement.
 jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual<typeof ReactNative>('react-native').FlatList,
+  FlashList: jest.requireActual<typeof List>('./fakes/list').FakeList,
+}));
+jest.mock('react-native/Libraries/Lists/FlatList', () => ({
+  default: jest.requireActual<typeof List>('./fakes/list').FakeList,
 }));
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual<typeof Crypto>('node:crypto').randomUUID(),
