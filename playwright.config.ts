@@ -60,7 +60,7 @@ export default defineConfig({
     {
       name: 'console',
       testDir: 'test/journeys/console',
-      dependencies: ['console-build'],
+      dependencies: ['console-build', 'app-export'],
       use: { viewport: buildViewport(1280, 800) },
     },
     {
