@@ -118,7 +118,7 @@ test('one admin remains when two deactivate each other concurrently', async () =
   // The audit entry is the last write, so this gate keeps both transactions uncommitted.
   const gate = await stack.db.transaction();
   await gate.raw('lock table audit_log');
-  const requests = [deactivateStaff(admin, otherAdmin), deactivate(otherAdmin, admin)];
+  const requests = [deactivateStaff(admin, otherAdmin), deactivateStaff(otherAdmin, admin)];
   await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBe(2);
   await gate.commit();
 
