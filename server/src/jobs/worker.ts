@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger as WorkerLogger, parseCronItems, run, type Task } from 'graphile-worker';
 import pg from 'pg';
 import type { Context } from '../context';
@@ -6,6 +7,7 @@ import { jobHandlers } from './handlers';
 import type { JobHandler } from './queue';
 
 const POLL_INTERVAL_MS = 1_000;
+const POOL_CHECK_INTERVAL_MS = 10;
 const UNLOCK_INTERVAL_MS = 10_000;
 const STALE_LOCK_SECONDS = 75;
 
@@ -32,6 +34,11 @@ async function unlockStaleJobs({ db, logger }: Context): Promise<void> {
   } catch (error) {
     logger.warn('failed to unlock stale jobs', { error });
   }
+}
+
+/** The runner stops without awaiting the queries that record job results, and `end` would drop queued ones. */
+async function waitForIdlePool(pool: pg.Pool): Promise<void> {
+  while (pool.waitingCount > 0 || pool.idleCount < pool.totalCount) await sleep(POOL_CHECK_INTERVAL_MS);
 }
 
 /** Starts processing jobs. The returned function waits for running jobs, then stops. */
@@ -67,6 +74,7 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
   return async () => {
     clearInterval(unlockTimer);
     await runner.stop();
+    await waitForIdlePool(pgPool);
     await pgPool.end();
   };
 }
