@@ -21,9 +21,8 @@ export function VoucherCard({ provider }: { provider: ProviderSettings }) {
     successMessage: t('reception.voucher.completed'),
     onSuccess: () => {
       lookup.reset();
-      form.reset();
-      // reset() registers the field again on the next render.
-      requestAnimationFrame(() => form.setFocus('voucherCode'));
+      form.resetField('voucherCode');
+      form.setFocus('voucherCode');
     },
   });
 
