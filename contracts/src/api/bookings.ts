@@ -109,6 +109,13 @@ export const bookingApi = {
     params: idParams,
     response: wrapItem(bookingSchema),
   }),
+  dropBooking: defineEndpoint({
+    method: 'post',
+    path: '/bookings/:id/drop',
+    summary: 'Drop a booking only if it is still unpaid, and return it either way',
+    params: idParams,
+    response: wrapItem(bookingSchema),
+  }),
   rescheduleBooking: defineEndpoint({
     method: 'post',
     path: '/bookings/:id/reschedule',

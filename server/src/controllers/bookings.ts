@@ -31,6 +31,11 @@ export const cancelBooking: MemberController<Api['cancelBooking']> = async (call
   return getBooking(call);
 };
 
+export const dropBooking: MemberController<Api['dropBooking']> = async (call) => {
+  await cancellation.dropBooking(call.context, call.actor.id, call.params.id);
+  return getBooking(call);
+};
+
 export const rescheduleBooking: MemberController<Api['rescheduleBooking']> = async (call) => {
   const { context, actor, params, body } = call;
   await rescheduling.rescheduleBooking(context, actor.id, { bookingId: params.id, slotId: body.slotId });

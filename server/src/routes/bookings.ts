@@ -8,6 +8,7 @@ export const bookingRoutes = [
   defineRoute(api.createBooking, ACTIVE_MEMBER, controller.createBooking),
   defineRoute(api.getBooking, MEMBER, controller.getBooking),
   defineRoute(api.cancelBooking, MEMBER, controller.cancelBooking),
+  defineRoute(api.dropBooking, MEMBER, controller.dropBooking),
   defineRoute(api.rescheduleBooking, MEMBER, controller.rescheduleBooking),
   defineRoute(api.getReceipt, MEMBER, controller.getReceipt),
 ];

@@ -4,9 +4,9 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
-export const DEV_PHONE_DIRECTORY = path.join(import.meta.dirname, '../../../dev/phone');
+const DEV_PHONE_DIRECTORY = path.join(import.meta.dirname, '../../../dev/phone');
 /** APP_EXPORT_DIR names an existing export, which skips the build. */
-export const APP_EXPORT_DIRECTORY = process.env.APP_EXPORT_DIR || path.join(DEV_PHONE_DIRECTORY, 'dist');
+const APP_EXPORT_DIRECTORY = process.env.APP_EXPORT_DIR || path.join(DEV_PHONE_DIRECTORY, 'dist');
 
 /** Builds the minified web export. */
 export async function exportApp(): Promise<void> {

@@ -145,3 +145,14 @@ describe('staff', () => {
     },
   );
 });
+
+test.each([
+  ['an unpaid', 'cancelled', createHeldBooking],
+  ['a paid', 'confirmed', createPaidBooking],
+])('dropping %s booking leaves it %s', async (_kind, expectedStatus, createBooking) => {
+  const member = await createMember(stack);
+  const { id } = await createBooking(stack, member);
+  expect((await member.api.call(bookingApi.dropBooking, { params: { id } })).data.status).toBe(
+    expectedStatus,
+  );
+});

@@ -84,3 +84,15 @@ export async function cancelAndRefundBooking(
   await createRefund(trx, payment_id, now);
   return updateBooking(trx, booking, { cancel_reason: reason });
 }
+
+/** Leaves a paid booking unchanged, so that a late approval is not undone by a member who has not seen it. */
+export async function dropBooking(
+  { db, clock }: DatabaseContext,
+  memberId: string,
+  id: string,
+): Promise<void> {
+  await db.transaction(async (trx) => {
+    const booking = await lockBooking(trx, { id, member_id: memberId });
+    if (isUnpaid(booking)) await applyCancellation(trx, booking, { cancelledBy: 'member', now: clock.now() });
+  });
+}

@@ -6,15 +6,16 @@ import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { Button } from '../../../components/ui/Button';
 import { useFormat } from '../../../hooks/useFormat';
 import { isUnpaid } from '../bookingState';
-import { useCancelBooking } from '../hooks/useBookingMutation';
+import { useCancelBooking, useDropBooking } from '../hooks/useBookingMutation';
 
 /** Cancels a paid booking, or drops an unpaid one, after confirmation. */
 export function CancelButton({ booking, disabled }: { booking: Booking; disabled: boolean }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const cancelMutation = useCancelBooking(booking.id);
+  const mutations = { cancel: useCancelBooking(booking.id), drop: useDropBooking(booking.id) };
   const [isDialogVisible, setDialogVisible] = useState(false);
   const kind = isUnpaid(booking) ? 'drop' : 'cancel';
+  const cancelMutation = mutations[kind];
   const amount = formatMoney(booking.payment?.amountCents ?? booking.totalCents);
   const sentences = [
     t(`bookings.${kind}.message`, { amount }),

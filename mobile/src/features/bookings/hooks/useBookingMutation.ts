@@ -21,6 +21,11 @@ export function useCancelBooking(id: string) {
   return useBookingMutation(() => api.call(bookingApi.cancelBooking, { params: { id } }));
 }
 
+export function useDropBooking(id: string) {
+  const api = useApi();
+  return useBookingMutation(() => api.call(bookingApi.dropBooking, { params: { id } }));
+}
+
 export function useRescheduleBooking(id: string) {
   const api = useApi();
   return useBookingMutation((slotId: string) =>

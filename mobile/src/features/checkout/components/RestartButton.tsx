@@ -2,21 +2,18 @@ import type { Booking } from '@buriti/contracts/api/bookings';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../../api/queryKeys';
-import { useApi } from '../../../api/useApi';
 import { Button } from '../../../components/ui/Button';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useBookingMutation } from '../../bookings/hooks/useBookingMutation';
-import { dropUnpaidBooking } from '../dropUnpaidBooking';
+import { useDropBooking } from '../../bookings/hooks/useBookingMutation';
 
 export type RestartStep = 'slot' | 'offer';
 
 /** Drops a booking that can no longer be paid, and returns to `step` with the same patient. */
 export function RestartButton({ booking, step }: { booking: Booking; step: RestartStep }) {
   const { t } = useTranslation();
-  const api = useApi();
   const queryClient = useQueryClient();
   const navigation = useAppNavigation();
-  const dropMutation = useBookingMutation(() => dropUnpaidBooking(api, booking.id));
+  const dropMutation = useDropBooking(booking.id);
 
   function restartBooking(): void {
     // Not awaited: the booking holds no seat, and the member can still drop it from Bookings.

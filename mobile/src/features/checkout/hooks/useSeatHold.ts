@@ -5,7 +5,6 @@ import { getHoldSecondsLeft, isPaid } from '../../bookings/bookingState';
 import { useBookingMutation } from '../../bookings/hooks/useBookingMutation';
 import { useUpcomingBookings } from '../../bookings/hooks/useBookings';
 import { useServerNow } from '../../bookings/hooks/useServerNow';
-import { dropUnpaidBooking } from '../dropUnpaidBooking';
 
 type BookingChoices = Pick<Booking, 'slotId' | 'dependantId' | 'insurance'>;
 
@@ -30,7 +29,7 @@ export function useSeatHold(offerId: string) {
     const matchingHold = liveHolds.find((booking) => matchesChoices(booking, choices));
     if (matchingHold) return { data: matchingHold };
     if (previousBookingId) {
-      const previous = await dropUnpaidBooking(api, previousBookingId);
+      const previous = await api.call(bookingApi.dropBooking, { params: { id: previousBookingId } });
       if (isPaid(previous.data)) return previous;
     }
     return api.call(bookingApi.createBooking, { body: { offerId, ...choices } });
