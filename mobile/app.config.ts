@@ -7,6 +7,7 @@ import { parseBuildEnvironment } from './config/buildEnvironment';
 import { ANDROID_PERMISSIONS, BLOCKED_ANDROID_PERMISSIONS, PERMISSION_TEXTS } from './config/permissions';
 import { listPlugins } from './config/plugins';
 import { PRIVACY_MANIFEST } from './config/privacyManifest';
+import { withBackupExclusion } from './config/withBackupExclusion';
 import { version } from './package.json';
 import type { Settings } from './src/config/settings';
 
@@ -64,7 +65,7 @@ const config: ExpoConfig = {
 };
 
 // expo-notifications always adds the push entitlement, but reminders are local notifications.
-export default withEntitlementsPlist(config, (modConfig) => {
+export default withEntitlementsPlist(withBackupExclusion(config), (modConfig) => {
   delete modConfig.modResults['aps-environment'];
   return modConfig;
 });

@@ -16,14 +16,14 @@ interface Row {
   value: string;
 }
 
-/** Opens the database on first use, in `directory` or else in SQLite's default directory. */
-export function createExpoDatabase(directory?: string): Database {
+/** Opens the database on first use, in the default directory, which config/withBackupExclusion.ts names. */
+export function createExpoDatabase(): Database {
   let connection: SQLiteDatabase | undefined;
   let previousOperation: Promise<unknown> = Promise.resolve();
 
   async function getConnection(): Promise<SQLiteDatabase> {
     if (connection) return connection;
-    const newConnection = await openDatabaseAsync(DATABASE_NAME, {}, directory);
+    const newConnection = await openDatabaseAsync(DATABASE_NAME);
     await newConnection.execAsync(SETUP_SQL);
     connection = newConnection;
     return connection;

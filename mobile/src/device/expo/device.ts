@@ -1,6 +1,4 @@
 import { modelName } from 'expo-device';
-import { Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
 import type { Settings } from '../../config/settings';
 import type { Device } from '../device';
 import { createExpoCalendar } from './calendar';
@@ -19,14 +17,12 @@ import { createExpoSharing } from './sharing';
 import { createExpoTokenStorage } from './tokenStorage';
 
 export function createExpoDevice(settings: Settings): Device {
-  // iCloud backs up SQLite's default directory but not the cache directory. Android backup is off altogether.
-  const databaseDirectory = Platform.OS === 'ios' ? Paths.cache.uri : undefined;
   return {
     // First, so that it reports a failure of the adapters below.
     crashReporter: createSentryReporter(settings.sentryDsn),
     modelName,
     calendar: createExpoCalendar(),
-    database: createExpoDatabase(databaseDirectory),
+    database: createExpoDatabase(),
     draftFiles: createExpoDraftFiles(),
     eventStream: createExpoEventStream(),
     filePicker: createExpoFilePicker(),

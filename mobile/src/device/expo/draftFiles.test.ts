@@ -1,5 +1,4 @@
 import { File, Paths, UploadType, type UploadProgress, type UploadResult } from 'expo-file-system';
-import { Platform } from 'react-native';
 import { createExpoDraftFiles } from './draftFiles';
 
 interface NativeUploadTask {
@@ -39,9 +38,8 @@ it('reports the size of a saved file', () => {
   expect(savedByteCount).toBe(5);
 });
 
-it('saves to a directory that the platform does not back up', async () => {
-  const expectedDirectory = Platform.OS === 'ios' ? Paths.cache : Paths.document;
-  expect(await draftFiles.getFileUri('page.jpg')).toBe(`${expectedDirectory.uri}referral-drafts/page.jpg`);
+it('saves to the document directory, which the system never purges', async () => {
+  expect(await draftFiles.getFileUri('page.jpg')).toBe(`${Paths.document.uri}referral-drafts/page.jpg`);
 });
 
 it('deletes temporary copies and keeps the saved file', async () => {

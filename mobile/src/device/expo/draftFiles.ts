@@ -1,14 +1,13 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
-import { Platform } from 'react-native';
 import type { DraftFiles } from '../draftFiles';
 
+/** Also named in config/withBackupExclusion.ts. */
 const DRAFT_DIRECTORY_NAME = 'referral-drafts';
 /** Where expo-image-picker, expo-document-picker and expo-image-manipulator write, on both platforms. */
 const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'DocumentPicker', 'ImageManipulator'];
 
-/** Follows the database: iCloud would back up the document directory, and Android backup is off altogether. */
 function getDraftDirectory(): Directory {
-  return new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, DRAFT_DIRECTORY_NAME);
+  return new Directory(Paths.document, DRAFT_DIRECTORY_NAME);
 }
 
 function getDraftFile(fileName: string): File {
@@ -48,7 +47,9 @@ export function createExpoDraftFiles(): DraftFiles {
     deleteFile: (fileName) => deleteIfExists(getDraftFile(fileName)),
     deleteTemporaryFiles,
     deleteAllFiles() {
-      deleteIfExists(getDraftDirectory());
+      // The directory itself stays, because it carries the attribute that excludes it from iOS backups.
+      const directory = getDraftDirectory();
+      if (directory.exists) for (const entry of directory.list()) entry.delete();
       deleteTemporaryFiles();
     },
   };

@@ -5,7 +5,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useMemberQuery } from '../../../hooks/useMember';
 import { SignOutButton } from '../components/SignOutButton';
 
-/** Shown when there is a session but no cached member, as after the system has purged the cache. */
+/** Shown when there is a session but no cached member. */
 export function AccountLoadingScreen() {
   const { t } = useTranslation();
   const memberQuery = useMemberQuery();
