@@ -1,21 +1,30 @@
 import express, { type RequestHandler } from 'express';
 import { AppError } from '../errors';
 import type { Route } from '../routes/route';
+import { getDeclaredBytes, requireContentType } from './bodyHeaders';
 
-const parseJsonBody = express.json({ limit: '64kb', inflate: false });
-const parseRawBody = express.raw({ limit: '256kb', inflate: false, type: () => true });
+const MAX_JSON_BYTES = 64 * 1024;
+const MAX_RAW_BYTES = 256 * 1024;
 
-const requireJsonContentType: RequestHandler = (request, _response, next) => {
-  // An empty body passes, so that validation can name the missing fields.
-  const hasOtherContent = request.is('application/json') === false && request.get('Content-Length') !== '0';
-  if (hasOtherContent) {
-    throw new AppError('unsupported_media_type', { message: 'Content-Type must be application/json.' });
-  }
-  next();
-};
+function createHeaderCheck(maxBytes: number, contentType?: string): RequestHandler {
+  return (request, _response, next) => {
+    if (contentType) requireContentType(request, contentType);
+    if (getDeclaredBytes(request, maxBytes) > maxBytes) throw new AppError('body_too_large');
+    next();
+  };
+}
+
+const JSON_PARSERS = [
+  createHeaderCheck(MAX_JSON_BYTES, 'application/json'),
+  express.json({ limit: MAX_JSON_BYTES, inflate: false }),
+];
+const RAW_PARSERS = [
+  createHeaderCheck(MAX_RAW_BYTES),
+  express.raw({ limit: MAX_RAW_BYTES, inflate: false, type: () => true }),
+];
 
 export function getBodyParsers({ endpoint, uploadParser }: Route): RequestHandler[] {
   if (uploadParser) return [uploadParser];
-  if (endpoint.bodyFormat === 'raw') return [parseRawBody];
-  return endpoint.body ? [requireJsonContentType, parseJsonBody] : [];
+  if (endpoint.bodyFormat === 'raw') return RAW_PARSERS;
+  return endpoint.body ? JSON_PARSERS : [];
 }
