@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { usePagedQuery } from '../../../api/usePagedQuery';
+import { ErrorState } from '../../../components/feedback/ErrorState';
 import { FilterBar } from '../../../components/filters/FilterBar';
 import { DataTable } from '../../../components/table/DataTable';
 import { RowActions } from '../../../components/table/RowActions';
@@ -28,7 +29,8 @@ export function DayVisits({ provider: { id: providerId, today } }: { provider: P
   const setNoShow = useApiMutation(receptionApi.setNoShow, {
     invalidates: [receptionApi.listVisits, receptionApi.getVisitTotals],
   });
-  const totals = useApiQuery(receptionApi.getVisitTotals, input, { topics: ['bookings'] }).data?.data;
+  const totalsQuery = useApiQuery(receptionApi.getVisitTotals, input, { topics: ['bookings'] });
+  const totals = totalsQuery.data?.data;
 
   function renderNoShowButton({ id, status, startsAt, noShow }: Visit) {
     if (status !== 'confirmed' || startsAt === null || new Date(startsAt) > new Date(now)) return null;
@@ -69,28 +71,32 @@ export function DayVisits({ provider: { id: providerId, today } }: { provider: P
           </Button>
         )}
       </FilterBar>
-      <FigureGrid>
-        <FigureCard
-          label={t('reception.visits')}
-          icon={CalendarDays}
-          value={totals && formatNumber(totals.expectedCount + totals.completedCount + totals.noShowCount)}
-        />
-        <FigureCard
-          label={t('reception.expected')}
-          icon={Clock}
-          value={totals && formatNumber(totals.expectedCount)}
-        />
-        <FigureCard
-          label={t('reception.completed')}
-          icon={CheckCheck}
-          value={totals && formatNumber(totals.completedCount)}
-        />
-        <FigureCard
-          label={t('reception.noShows')}
-          icon={UserX}
-          value={totals && formatNumber(totals.noShowCount)}
-        />
-      </FigureGrid>
+      {!totals && totalsQuery.isError ? (
+        <ErrorState error={totalsQuery.error} onRetry={() => void totalsQuery.refetch()} />
+      ) : (
+        <FigureGrid>
+          <FigureCard
+            label={t('reception.visits')}
+            icon={CalendarDays}
+            value={totals && formatNumber(totals.expectedCount + totals.completedCount + totals.noShowCount)}
+          />
+          <FigureCard
+            label={t('reception.expected')}
+            icon={Clock}
+            value={totals && formatNumber(totals.expectedCount)}
+          />
+          <FigureCard
+            label={t('reception.completed')}
+            icon={CheckCheck}
+            value={totals && formatNumber(totals.completedCount)}
+          />
+          <FigureCard
+            label={t('reception.noShows')}
+            icon={UserX}
+            value={totals && formatNumber(totals.noShowCount)}
+          />
+        </FigureGrid>
+      )}
       <DataTable
         label={t('reception.visits')}
         list={list}
