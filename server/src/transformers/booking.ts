@@ -4,6 +4,7 @@ import { getCancelDeadline } from '@buriti/contracts/rules/cancelWindow';
 import { getTotalCents } from '../services/bookings/bookingState';
 import type { BookingView } from '../services/bookings/bookingView';
 import { formatUtcTime, serializePayment } from './payment';
+import { serializeProvider } from './provider';
 import { formatZonedTime } from './time';
 
 function serializeRefund(row: NonNullable<BookingView['refunds']>[number]): Refund {
@@ -29,18 +30,7 @@ function serializePolicy(row: NonNullable<BookingView['policy']>): Policy {
 }
 
 export function serializeBooking(view: BookingView): Booking {
-  const {
-    id,
-    name,
-    address,
-    neighbourhood,
-    city,
-    lat,
-    lng,
-    phone,
-    registration,
-    time_zone: timeZone,
-  } = view.provider;
+  const timeZone = view.provider.time_zone;
   const startsAt = view.starts_at === null ? null : new Date(view.starts_at);
   const isPaid = view.status === 'confirmed' || view.status === 'completed';
   const holdExpiresAt = view.status === 'pending_payment' ? view.hold_expires_at : null;
@@ -54,7 +44,7 @@ export function serializeBooking(view: BookingView): Booking {
     serviceName: view.service_name,
     category: view.category,
     prepNotes: view.prep_notes,
-    provider: { id, name, address, neighbourhood, city, lat, lng, phone, registration, timeZone },
+    provider: serializeProvider(view.provider),
     slotId: view.slot_id,
     startsAt: startsAt && formatZonedTime(startsAt, timeZone),
     cancelDeadline: startsAt && formatZonedTime(getCancelDeadline(startsAt), timeZone),

@@ -7,22 +7,10 @@ import type {
 } from '@buriti/contracts/staff/catalogue';
 import type { FinancingPartnerRow, OfferRow, ProviderRow, SurgeryTypeRow } from '../db/tables/catalogue';
 import type { StaffOfferRow } from '../services/catalogue/readOffers';
+import { serializeProvider } from './provider';
 
 export function serializeStaffProvider(row: ProviderRow): StaffProvider {
-  const { id, code, name, address, neighbourhood, city, lat, lng, phone, registration } = row;
-  return {
-    id,
-    code,
-    name,
-    address,
-    neighbourhood,
-    city,
-    lat,
-    lng,
-    phone,
-    registration,
-    timeZone: row.time_zone,
-  };
+  return { ...serializeProvider(row), code: row.code };
 }
 
 function getVisibility(row: OfferRow): OfferVisibility {
